@@ -96,8 +96,9 @@ def configure_openapi(app: APIFlask) -> None:
     app.spec_processor(_complete_document)
 
 
-def _get_schema_name(schema: Schema) -> str:
-    return type(schema).__name__.removesuffix("Schema")
+def _get_schema_name(schema: Schema | type[Schema]) -> str:
+    schema_class = schema if isinstance(schema, type) else type(schema)
+    return schema_class.__name__.removesuffix("Schema")
 
 
 def _complete_document(document: Any) -> Any:
