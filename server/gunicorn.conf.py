@@ -16,3 +16,6 @@ preload_app = True
 graceful_timeout = 120
 
 accesslog = "-"
+
+# Unused, and its default path is shared by every instance on a host.
+control_socket_disable = True

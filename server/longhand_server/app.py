@@ -7,6 +7,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from longhand_server.backup_limits import BackupLimits
 from longhand_server.backups import BackupService
+from longhand_server.connections import register_connection_hooks
 from longhand_server.database import db, parse_database_url
 from longhand_server.errors import register_error_handlers
 from longhand_server.openapi import configure_openapi
@@ -43,6 +44,7 @@ def create_app(
     db.init_app(app)
     configure_openapi(app)
     register_error_handlers(app)
+    register_connection_hooks(app, settings.client_timeout_seconds)
 
     health_blueprint = create_health_blueprint()
     limiter = _create_limiter(settings)

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable
 from typing import IO
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from longhand_server.backup_limits import BackupLimits
 from longhand_server.errors import ApiError, ErrorCode
@@ -18,9 +18,10 @@ def write_archive(
 ) -> None:
     """Raise `ApiError` at the first name or chunk that breaks a rule."""
     validator = _UploadValidator(limits)
-    # Ciphertext does not compress. Level 0 replaces ZIP_STORED because streaming
-    # readers reject a stored entry whose size follows its data.
-    with ZipFile(output, "w", ZIP_DEFLATED, compresslevel=0) as archive:
+    # Ciphertext does not compress. An unseekable output puts each size after its
+    # data, which streaming zip readers accept only for a deflated entry.
+    compression = ZIP_STORED if output.seekable() else ZIP_DEFLATED
+    with ZipFile(output, "w", compression, compresslevel=0) as archive:
         for part in parts:
             validator.start_part(part.name)
             with archive.open(part.name, "w") as entry:

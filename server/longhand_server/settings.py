@@ -3,7 +3,7 @@
 from pathlib import Path
 
 from limits import parse_many
-from pydantic import NonNegativeInt, field_validator
+from pydantic import NonNegativeInt, PositiveFloat, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -20,6 +20,7 @@ class ServerSettings(DatabaseSettings):
     rate_limit: str = "120/minute"
     redis_url: str | None = None
     trusted_proxy_count: NonNegativeInt = 0
+    client_timeout_seconds: PositiveFloat = 60
 
     @field_validator("rate_limit")
     @classmethod

@@ -1,20 +1,27 @@
 """Stores archives as files in one directory."""
 
 import os
+import sys
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import datetime
+from io import BufferedWriter, FileIO
 from pathlib import Path
-from typing import IO
+from typing import IO, TYPE_CHECKING
 from uuid import UUID
 
+from longhand_server.backup_limits import MIB
 from longhand_server.storage.base import (
     format_archive_name,
     parse_archive_name,
     translate_errors,
 )
 
+if TYPE_CHECKING:
+    from _typeshed import ReadableBuffer
+
 INCOMPLETE_SUFFIX = ".incomplete"
+WRITEBACK_INTERVAL_BYTES = 4 * MIB
 
 
 class DirectoryStorage:
@@ -28,7 +35,7 @@ class DirectoryStorage:
         incomplete_path = path.with_name(path.name + INCOMPLETE_SUFFIX)
         with translate_errors(OSError):
             try:
-                with incomplete_path.open("xb") as output:
+                with BufferedWriter(_WritebackFile(incomplete_path)) as output:
                     yield output
                     output.flush()
                     os.fsync(output.fileno())
@@ -81,3 +88,21 @@ class DirectoryStorage:
             os.fsync(descriptor)
         finally:
             os.close(descriptor)
+
+
+class _WritebackFile(FileIO):
+    """Writes to the disk while the upload arrives, so the final fsync is short."""
+
+    def __init__(self, path: Path) -> None:
+        super().__init__(path, "x")
+        self._dirty_byte_count = 0
+
+    def write(self, data: "ReadableBuffer") -> int:
+        byte_count = super().write(data)
+        self._dirty_byte_count += byte_count
+        if self._dirty_byte_count >= WRITEBACK_INTERVAL_BYTES:
+            self._dirty_byte_count = 0
+            if sys.platform == "linux":
+                # Starts writeback of the dirty pages without waiting for it.
+                os.posix_fadvise(self.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
+        return byte_count
