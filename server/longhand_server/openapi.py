@@ -6,7 +6,7 @@ from typing import Any
 
 from apiflask import APIFlask, Schema, fields
 
-from longhand_server.archive import DATA_PART_NAME
+from longhand_server.archive import DATA_PART_NAME, FILE_PART_NAME_PATTERN
 from longhand_server.authentication import RECEIPT_HEADER
 from longhand_server.errors import STATUS_BY_CODE, ErrorCode
 
@@ -21,7 +21,10 @@ UPLOAD_REQUEST_BODY = {
                 "description": "Every other part is named `files/<lowercase UUID>`.",
                 "required": [DATA_PART_NAME],
                 "properties": {DATA_PART_NAME: BINARY_SCHEMA},
-                "additionalProperties": BINARY_SCHEMA,
+                "patternProperties": {
+                    f"^{FILE_PART_NAME_PATTERN.pattern}$": BINARY_SCHEMA
+                },
+                "additionalProperties": False,
             }
         }
     },
