@@ -1,0 +1,39 @@
+import { execFileSync } from "node:child_process";
+
+import { defineConfig } from "@playwright/test";
+
+const appPort = process.env.E2E_APP_PORT ?? "8190";
+const apiPort = "8189";
+const appUrl = `http://127.0.0.1:${appPort}`;
+const apiUrl = `http://127.0.0.1:${apiPort}`;
+
+export default defineConfig({
+  testDir: "e2e",
+  testMatch: "*.spec.ts",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL: appUrl,
+    actionTimeout: 20_000,
+    locale: "en-US",
+    viewport: { width: 1280, height: 900 },
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        execFileSync("which", ["chromium"], { encoding: "utf8" }).trim(),
+    },
+  },
+  webServer: [
+    {
+      command: `tsx dev/tools/servePreview.ts ${appPort}`,
+      cwd: __dirname,
+      url: appUrl,
+      env: { EXPO_PUBLIC_API_URL: apiUrl },
+      timeout: 900_000,
+    },
+  ],
+});
