@@ -1,0 +1,10 @@
+import type { ComponentType } from "react";
+
+export interface AdBannerProps {
+  /** Whether the user consented to personalized ads. */
+  personalized: boolean;
+  onLoad: () => void;
+  onError: () => void;
+}
+
+export type AdBanner = ComponentType<AdBannerProps>;

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Never throws, and never transmits the error's message. */
+  reportError: (error: unknown) => void;
+}

@@ -1,0 +1,16 @@
+export interface Cryptography {
+  getRandomBytes: (byteCount: number) => Uint8Array;
+  computeSha256: (bytes: Uint8Array) => Promise<Uint8Array>;
+  /** AES-256-GCM. The result is a random 12-byte IV, the ciphertext and a 16-byte tag. */
+  encrypt: (
+    key: Uint8Array,
+    plaintext: Uint8Array,
+    additionalData: Uint8Array,
+  ) => Promise<Uint8Array>;
+  /** Rejects when `key`, `sealedData` or `additionalData` fails authentication. */
+  decrypt: (
+    key: Uint8Array,
+    sealedData: Uint8Array,
+    additionalData: Uint8Array,
+  ) => Promise<Uint8Array>;
+}

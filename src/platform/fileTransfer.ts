@@ -1,0 +1,2 @@
+/** HTTP requests whose bodies stream from and to files. */
+export type FileTransfer = Record<string, never>;

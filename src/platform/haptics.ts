@@ -1,0 +1,5 @@
+export type HapticEffect = "dragStart" | "delete" | "reject";
+
+export interface Haptics {
+  playEffect: (effect: HapticEffect) => void;
+}
