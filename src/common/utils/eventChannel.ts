@@ -1,0 +1,21 @@
+import type { Unsubscribe } from "@/platform/subscription";
+
+export interface EventChannel<Event> {
+  subscribe: (listener: (event: Event) => void) => Unsubscribe;
+  emit: (event: Event) => void;
+}
+
+export function createEventChannel<Event>(): EventChannel<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (event) => {
+      for (const listener of listeners) listener(event);
+    },
+  };
+}
