@@ -1,0 +1,36 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "@/common/services/useServices";
+
+/**
+ * Asks before the screen is left while `hasUnsavedChanges`. Returns a function
+ * that goes back without asking, for use after a save or a delete.
+ */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const navigation = useNavigation();
+  const isGuardDisabled = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    feedback.runAction(async () => {
+      const canLeave =
+        isGuardDisabled.current ||
+        (await feedback.requestConfirmation({
+          title: t("discard.title"),
+          message: t("discard.message"),
+          confirmLabel: t("discard.confirm"),
+          cancelLabel: t("discard.cancel"),
+          destructive: true,
+        }));
+      if (canLeave) navigation.dispatch(data.action);
+    });
+  });
+
+  return () => {
+    isGuardDisabled.current = true;
+    navigation.goBack();
+  };
+}
