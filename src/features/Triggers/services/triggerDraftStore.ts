@@ -1,0 +1,6 @@
+export type TriggerDraftStore = object;
+
+// TODO: not built yet.
+export function createTriggerDraftStore(): TriggerDraftStore {
+  return {};
+}
