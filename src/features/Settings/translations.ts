@@ -1,0 +1,3 @@
+import { defineTranslations } from "@/common/i18n/defineTranslations";
+
+export const settingsTranslations = defineTranslations({ en: {}, es: {} });
