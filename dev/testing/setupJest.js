@@ -1,0 +1,14 @@
+require("react-native-gesture-handler/jestSetup");
+
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/lib/module/mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+// An icon's glyph is text, which Testing Library would add to accessible names.
+jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => "Icon");
