@@ -42,6 +42,7 @@ export function createBrowserPlatform(): BrowserPlatform {
     fileExporter: createBrowserFileExporter(fileSystem),
     filePicker: createBrowserFilePicker(fileSystem),
     fileTransfer: createBrowserFileTransfer(fileSystem),
+    isSystemDark: () => matchMedia("(prefers-color-scheme: dark)").matches,
     keyValueStorage: createLocalStorage("app"),
     secureStorage: createLocalStorage("secure"),
     thumbnails: createBrowserThumbnails(fileSystem),

@@ -147,6 +147,7 @@ export function createFakePlatform({
     fileTransfer: createFakeFileTransfer({ fileSystem, clock }),
     getDeviceLocale: () => store.getState().locale,
     haptics: { playEffect: (hapticEffect) => store.setState({ hapticEffect }) },
+    isSystemDark: () => false,
     keyValueStorage: createFakeKeyValueStorage(),
     links: {
       openUrl: async (openedUrl) => store.setState({ openedUrl }),

@@ -44,6 +44,7 @@ export interface Platform {
   fileTransfer: FileTransfer;
   getDeviceLocale: () => DeviceLocale;
   haptics: Haptics;
+  isSystemDark: () => boolean;
   keyValueStorage: KeyValueStorage;
   links: Links;
   networkState: NetworkState;
