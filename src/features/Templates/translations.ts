@@ -1,3 +1,6 @@
 import { defineTranslations } from "@/common/i18n/defineTranslations";
 
-export const templatesTranslations = defineTranslations({ en: {}, es: {} });
+export const templatesTranslations = defineTranslations({
+  en: { tokens: { date: "Date", time: "Time", cursor: "Cursor" } },
+  es: { tokens: { date: "Fecha", time: "Hora", cursor: "Cursor" } },
+});
