@@ -1,0 +1,56 @@
+import {
+  includesAllTerms,
+  normalizeSearchText,
+  parseSearchTerms,
+} from "@/common/utils/searchText";
+
+import type { Entry, Trigger } from "./models";
+
+interface SearchDocument {
+  keyword: string;
+  /** The keyword, then each entry's label and content. */
+  fullText: string;
+}
+
+// A trigger is immutable, so a cached document never becomes stale.
+const documentCache = new WeakMap<Trigger, SearchDocument>();
+
+function getEntryContent(entry: Entry): string {
+  if (entry.kind === "text") return entry.text;
+  return entry.kind === "link" ? entry.url : entry.fileName;
+}
+
+/** Caches its result: call it ahead of a search to make the first one fast. */
+export function getSearchDocument(trigger: Trigger): SearchDocument {
+  const cachedDocument = documentCache.get(trigger);
+  if (cachedDocument) return cachedDocument;
+  const entryTexts = trigger.entries.map(
+    (entry) => `${entry.label}\n${getEntryContent(entry)}`,
+  );
+  const document = {
+    keyword: normalizeSearchText(trigger.keyword),
+    fullText: normalizeSearchText([trigger.keyword, ...entryTexts].join("\n")),
+  };
+  documentCache.set(trigger, document);
+  return document;
+}
+
+/**
+ * The triggers that contain every word of `query`, ignoring case and accents.
+ * Keyword matches come first; each group keeps the order of `triggers`.
+ */
+export function searchTriggers(
+  triggers: readonly Trigger[],
+  query: string,
+): readonly Trigger[] {
+  const terms = parseSearchTerms(query);
+  if (terms.length === 0) return triggers;
+  const keywordMatches: Trigger[] = [];
+  const contentMatches: Trigger[] = [];
+  for (const trigger of triggers) {
+    const { keyword, fullText } = getSearchDocument(trigger);
+    if (includesAllTerms(keyword, terms)) keywordMatches.push(trigger);
+    else if (includesAllTerms(fullText, terms)) contentMatches.push(trigger);
+  }
+  return keywordMatches.concat(contentMatches);
+}
