@@ -7,4 +7,7 @@ export interface AdBannerProps {
   onError: () => void;
 }
 
-export type AdBanner = ComponentType<AdBannerProps>;
+export type AdBanner = ComponentType<AdBannerProps> & {
+  /** Set in a build with no ad network, which then offers no consent setting. */
+  isUnavailable?: boolean;
+};
