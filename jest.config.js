@@ -11,7 +11,10 @@ module.exports = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   // These ship only ES modules.
   transformIgnorePatterns: [
-    untransformedPackages.replace("(?!(", "(?!(uuid|fast-check|pure-rand|"),
+    untransformedPackages.replace(
+      "(?!(",
+      "(?!(@sentry|uuid|fast-check|pure-rand|",
+    ),
     ...otherPatterns,
   ],
   // The first screen test of a run also compiles React Native.

@@ -6,6 +6,6 @@ export interface ExternalFile {
 }
 
 export interface FilePicker {
-  /** Resolves to null when the user cancels. */
+  /** Resolves to the original document, not a copy, or to null when the user cancels. */
   pickFile: (mimeTypes: string[]) => Promise<ExternalFile | null>;
 }

@@ -11,7 +11,7 @@ export interface FileSystem {
   writeBytes: (uri: string, bytes: Uint8Array) => Promise<void>;
   copyFile: (sourceUri: string, destinationUri: string) => Promise<void>;
   moveFile: (sourceUri: string, destinationUri: string) => Promise<void>;
-  /** Deletes a file, or a directory with its contents, if it exists. */
+  /** Deletes a file or a directory tree, if it exists in one of the two directories above. */
   deletePath: (uri: string) => Promise<void>;
   /** Resolves to the children's names; empty when the directory is missing. */
   listDirectory: (uri: string) => Promise<string[]>;
