@@ -1,6 +1,7 @@
 import { createAndroidCryptography } from "@/platform/android/cryptography";
 import { openSqlConnection } from "@/platform/android/sqlConnection";
 
+import { createFakeAdBanner, type FakeAds } from "../fakes/FakeAdBanner";
 import { createFakeFileSystem } from "../fakes/fakeFileSystem";
 import { createFakePlatform, type FakePlatform } from "../fakes/fakePlatform";
 import { type BrowserClock, createBrowserClock } from "./browserClock";
@@ -16,7 +17,10 @@ import {
 } from "./browserStorage";
 import { createBrowserThumbnails } from "./browserThumbnails";
 
-export type BrowserPlatform = FakePlatform & { clock: BrowserClock };
+export type BrowserPlatform = FakePlatform & {
+  clock: BrowserClock;
+  ads: FakeAds;
+};
 
 /** The fakes, with storage that survives a reload, real SQLite and the real server. */
 export function createBrowserPlatform(): BrowserPlatform {
@@ -33,8 +37,11 @@ export function createBrowserPlatform(): BrowserPlatform {
     locale: { languageTag: locale, uses24HourClock: !hour12 },
   });
 
+  const ads = createFakeAdBanner();
   return {
     ...platform,
+    ads,
+    AdBanner: ads.AdBanner,
     apiUrl: process.env.EXPO_PUBLIC_API_URL ?? platform.apiUrl,
     clock,
     crashReporter: { reportError: console.error },
