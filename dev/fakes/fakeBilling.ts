@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 const PRODUCT = { productId: "longhand_premium", price: "$4.99" };
 
 export interface FakeBillingState {
-  /** What the next `buy` does. `loading` answers no call. */
+  /** What the next `buy` does. `loading` delays every call until it changes. */
   outcome: BuyResult["status"] | "loading";
   /** Whether the store account owns Premium, for `restore`. */
   isOwned: boolean;
@@ -33,7 +33,14 @@ export function createFakeBilling(): FakeBilling {
   const waitForOutcome = (): Promise<BuyResult["status"]> =>
     new Promise((resolve) => {
       const { outcome } = store.getState();
-      if (outcome !== "loading") resolve(outcome);
+      if (outcome !== "loading") {
+        resolve(outcome);
+        return;
+      }
+      const unsubscribe = store.subscribe(() => {
+        unsubscribe();
+        resolve(waitForOutcome());
+      });
     });
 
   return {
