@@ -6,6 +6,9 @@ import {
 
 import type { Entry, Trigger } from "./models";
 
+/** How many documents can be built well within one frame. */
+export const SEARCH_WARMUP_BATCH_SIZE = 250;
+
 interface SearchDocument {
   keyword: string;
   /** The keyword, then each entry's label and content. */

@@ -1,10 +1,141 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-// TODO: not built yet.
-export function TriggersScreen({
-  reminder,
-}: {
+import { Fab } from "@/common/components/Fab";
+import { SearchField } from "@/common/components/SearchField";
+import { TabScreen } from "@/common/components/TabScreen";
+import { SPACING } from "@/common/theme/metrics";
+import { ExpansionBanner } from "@/features/Permissions/components/ExpansionBanner";
+import { AdSlot } from "@/features/Premium/components/AdSlot";
+
+import { EmptyLibrary } from "../components/list/EmptyLibrary";
+import { FilterChips } from "../components/list/FilterChips";
+import { HeaderActions } from "../components/list/HeaderActions";
+import { CARD_GAP } from "../components/list/listStyles";
+import { NoResults } from "../components/list/NoResults";
+import { SelectionBar } from "../components/list/SelectionBar";
+import { SortableTriggerList } from "../components/list/SortableTriggerList";
+import { TriggerListItem } from "../components/list/TriggerListItem";
+import { useTriggerActions } from "../components/list/useTriggerActions";
+import { useTriggerQuery } from "../components/list/useTriggerQuery";
+import { useTriggerSelection } from "../components/list/useTriggerSelection";
+import { VirtualizedTriggerList } from "../components/list/VirtualizedTriggerList";
+import type { Trigger } from "../domain/models";
+import { useLibrary } from "../services/useLibrary";
+
+interface TriggersScreenProps {
+  /** A card from a higher feature, drawn above the list. */
   reminder: ReactNode;
-}): ReactNode {
-  return reminder;
 }
+
+export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
+  const { t } = useTranslation(["triggerList", "common"]);
+  const { createTrigger } = useTriggerActions();
+  const isLibraryEmpty = useLibrary((state) => state.triggers.size === 0);
+  const {
+    query,
+    filter,
+    sort,
+    listedTriggers,
+    setQuery,
+    setFilter,
+    resetQuery,
+  } = useTriggerQuery();
+  const selection = useTriggerSelection(listedTriggers);
+  const isSelecting = selection.selectedTriggers.length > 0;
+  const isSearching = query.trim() !== "";
+  const canReorder = sort === "manual" && filter.type === "all" && !isSearching;
+
+  const handleCreate = (): void => {
+    // The search or the filter could hide the new trigger.
+    resetQuery();
+    createTrigger();
+  };
+
+  const renderTrigger = (trigger: Trigger): ReactNode => (
+    <TriggerListItem
+      trigger={trigger}
+      draggable={canReorder}
+      selected={selection.getSelectedState(trigger.id)}
+      onToggleSelection={selection.toggleSelection}
+    />
+  );
+
+  const notices = (
+    <View style={styles.notices}>
+      <ExpansionBanner />
+      {reminder}
+      {/* Puts a gap after the last notice, and none when there is no notice. */}
+      <View />
+    </View>
+  );
+
+  return (
+    <TabScreen
+      title={t("common:tabs.Triggers")}
+      actions={<HeaderActions />}
+      header={
+        isSelecting ? (
+          <SelectionBar selection={selection} canReorder={canReorder} />
+        ) : undefined
+      }
+    >
+      {isLibraryEmpty ? (
+        <ScrollView contentContainerStyle={styles.emptyContent}>
+          {notices}
+          <EmptyLibrary onCreate={handleCreate} />
+        </ScrollView>
+      ) : (
+        <View style={styles.body}>
+          <View style={styles.search}>
+            <SearchField
+              label={t("search")}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          <FilterChips filter={filter} onChange={setFilter} />
+          {canReorder ? (
+            <SortableTriggerList
+              triggers={listedTriggers}
+              header={notices}
+              renderTrigger={renderTrigger}
+            />
+          ) : (
+            <VirtualizedTriggerList
+              triggers={listedTriggers}
+              scrollResetKey={JSON.stringify([query, filter, sort])}
+              header={isSearching ? undefined : notices}
+              emptyState={
+                <NoResults
+                  cause={
+                    isSearching || filter.type === "all"
+                      ? "search"
+                      : filter.type
+                  }
+                  onShowAll={resetQuery}
+                />
+              }
+              renderTrigger={renderTrigger}
+            />
+          )}
+          {!isSelecting && (
+            <Fab icon="plus" label={t("newTrigger")} onPress={handleCreate} />
+          )}
+        </View>
+      )}
+      <View style={styles.adSlot}>
+        <AdSlot />
+      </View>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  search: { paddingHorizontal: SPACING.lg },
+  notices: { gap: CARD_GAP },
+  emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  adSlot: { paddingHorizontal: SPACING.lg },
+});

@@ -1,3 +1,177 @@
 import { defineTranslations } from "@/common/i18n/defineTranslations";
 
-export const triggerListTranslations = defineTranslations({ en: {}, es: {} });
+export const triggerListTranslations = defineTranslations({
+  en: {
+    search: "Search triggers",
+    newTrigger: "New trigger",
+    tryIt: "Try it",
+    moreOptions: "More options",
+    needsPremium: "Needs Premium",
+    addFavorite: "Add {{keyword}} to favorites",
+    removeFavorite: "Remove {{keyword}} from favorites",
+    dragHandle: "Reorder {{keyword}}",
+    filter: { label: "Filter", all: "All", favorites: "Favorites" },
+    sort: {
+      action: "Sort",
+      title: "Sort by",
+      name: { title: "Name", description: "Keywords from A to Z" },
+      mostUsed: { title: "Most used", description: "What you type most often" },
+      recent: { title: "Recent", description: "Last used or edited" },
+      manual: { title: "Manual", description: "Drag into your own order" },
+    },
+    menu: {
+      title: "Library",
+      Categories: "Categories",
+      Variables: "Variables",
+      ImportExport: "Import and export",
+    },
+    selection: {
+      count_one: "{{count}} selected",
+      count_other: "{{count, number}} selected",
+      clear: "Clear selection",
+      all: "Select all",
+      favorite: "Add to favorites",
+      unfavorite: "Remove from favorites",
+      moveToCategory: "Move to category",
+    },
+    move: {
+      top: "Move to top",
+      up: "Move up",
+      down: "Move down",
+      bottom: "Move to bottom",
+    },
+    duplicate: {
+      action: "Duplicate",
+      copyMarker: "copy",
+      done: "Duplicated as {{keyword}}",
+      edit: "Edit",
+    },
+    page: {
+      position: "Page {{pageNumber}} of {{pageCount}}",
+      first: "First page",
+      previous: "Previous page",
+      next: "Next page",
+      last: "Last page",
+    },
+    empty: {
+      sampleKeyword: "{{prefix}}sig",
+      title: "No triggers yet",
+      message: "Save something you type often, and give it a short keyword.",
+      create: "Create",
+      import: "Import from another app",
+      restore: "Restore a backup",
+    },
+    noResults: {
+      showAll: "Show all triggers",
+      search: {
+        title: "No matches",
+        message: "Try another word from a keyword, a label or the text itself.",
+      },
+      favorites: {
+        title: "No favorites yet",
+        message: "Tap the star on a trigger to keep it here.",
+      },
+      category: {
+        title: "No triggers here",
+        message: "Touch and hold a trigger to change its category.",
+      },
+    },
+    categories: {
+      emptyTitle: "No categories yet",
+      emptyMessage: "Group your triggers by topic, such as Work or Personal.",
+      rename: "Rename",
+      deleteTitle: "Delete {{name}}?",
+      deleteEmptyMessage: "There are no triggers in this category.",
+      deleteMessage_one: "Its trigger is kept, with no category.",
+      deleteMessage_other:
+        "Its {{count, number}} triggers are kept, with no category.",
+    },
+  },
+  es: {
+    search: "Buscar atajos",
+    newTrigger: "Nuevo atajo",
+    tryIt: "Probar",
+    moreOptions: "Más opciones",
+    needsPremium: "Requiere Premium",
+    addFavorite: "Añadir {{keyword}} a favoritos",
+    removeFavorite: "Quitar {{keyword}} de favoritos",
+    dragHandle: "Reordenar {{keyword}}",
+    filter: { label: "Filtro", all: "Todos", favorites: "Favoritos" },
+    sort: {
+      action: "Ordenar",
+      title: "Ordenar por",
+      name: { title: "Nombre", description: "Palabras clave de la A a la Z" },
+      mostUsed: { title: "Más usados", description: "Lo que más escribes" },
+      recent: { title: "Recientes", description: "Último uso o edición" },
+      manual: { title: "Manual", description: "Arrástralos a tu gusto" },
+    },
+    menu: {
+      title: "Biblioteca",
+      Categories: "Categorías",
+      Variables: "Variables",
+      ImportExport: "Importar y exportar",
+    },
+    selection: {
+      count_one: "{{count}} seleccionado",
+      count_other: "{{count, number}} seleccionados",
+      clear: "Cancelar selección",
+      all: "Seleccionar todos",
+      favorite: "Añadir a favoritos",
+      unfavorite: "Quitar de favoritos",
+      moveToCategory: "Mover a una categoría",
+    },
+    move: {
+      top: "Mover al principio",
+      up: "Subir",
+      down: "Bajar",
+      bottom: "Mover al final",
+    },
+    duplicate: {
+      action: "Duplicar",
+      copyMarker: "copia",
+      done: "Duplicado como {{keyword}}",
+      edit: "Editar",
+    },
+    page: {
+      position: "Página {{pageNumber}} de {{pageCount}}",
+      first: "Primera página",
+      previous: "Página anterior",
+      next: "Página siguiente",
+      last: "Última página",
+    },
+    empty: {
+      sampleKeyword: "{{prefix}}firma",
+      title: "Aún no hay atajos",
+      message: "Guarda algo que escribas a menudo y dale una palabra clave.",
+      create: "Crear",
+      import: "Importar de otra app",
+      restore: "Restaurar una copia de seguridad",
+    },
+    noResults: {
+      showAll: "Ver todos los atajos",
+      search: {
+        title: "Sin resultados",
+        message:
+          "Prueba con una palabra clave, una etiqueta o parte del texto.",
+      },
+      favorites: {
+        title: "Aún no hay favoritos",
+        message: "Toca la estrella de un atajo para tenerlo aquí.",
+      },
+      category: {
+        title: "Aquí no hay atajos",
+        message: "Mantén pulsado un atajo para cambiar su categoría.",
+      },
+    },
+    categories: {
+      emptyTitle: "Aún no hay categorías",
+      emptyMessage: "Agrupa tus atajos por tema, como Trabajo o Personal.",
+      rename: "Renombrar",
+      deleteTitle: "¿Eliminar {{name}}?",
+      deleteEmptyMessage: "No hay atajos en esta categoría.",
+      deleteMessage_one: "Su atajo se conserva, sin categoría.",
+      deleteMessage_other:
+        "Sus {{count, number}} atajos se conservan, sin categoría.",
+    },
+  },
+});

@@ -1,0 +1,167 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
+
+import { AppText } from "@/common/components/AppText";
+import { Badge } from "@/common/components/Badge";
+import { Card } from "@/common/components/Card";
+import { Icon } from "@/common/components/Icon";
+import { IconTile } from "@/common/components/IconTile";
+import { RADIUS, SPACING } from "@/common/theme/metrics";
+import { createStylesHook } from "@/common/theme/useTheme";
+import { useIsPremium } from "@/features/Premium/services/useIsPremium";
+import { TemplateText } from "@/features/Templates/components/TemplateText";
+
+import type { Trigger } from "../../domain/models";
+import { getTriggerIcon, getTriggerSummary } from "../../domain/summaries";
+import { usesPremiumFeatures } from "../../domain/usesPremiumFeatures";
+import { CONTENT_ICONS } from "../contentIcons";
+
+const SUMMARY_TEXT_PROPS = {
+  variant: "secondary",
+  color: "secondaryText",
+  numberOfLines: 1,
+} as const;
+
+interface TriggerCardProps {
+  trigger: Pick<Trigger, "keyword" | "remainingUses" | "entries">;
+  categoryName?: string;
+  /** Set it, true or false, to make the card a checkbox. */
+  selected?: boolean;
+  /** Controls drawn at the end of the card, outside its own touch target. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+export function TriggerCard({
+  trigger,
+  categoryName,
+  selected,
+  trailing,
+  onPress,
+  onLongPress,
+}: TriggerCardProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <View style={[styles.content, !trailing && styles.fullWidthContent]}>
+      {selected ? (
+        <View style={styles.checkTile}>
+          <Icon name="check" size={22} color="onPrimary" />
+        </View>
+      ) : (
+        <IconTile name={CONTENT_ICONS[getTriggerIcon(trigger)]} />
+      )}
+      <View style={styles.flexible}>
+        <AppText variant="keyword" color="primary">
+          {trigger.keyword}
+        </AppText>
+        <TriggerSummary trigger={trigger} />
+        <TriggerDetails trigger={trigger} categoryName={categoryName} />
+      </View>
+    </View>
+  );
+
+  return (
+    <Card style={[styles.card, selected && styles.selectedCard]}>
+      {onPress ? (
+        <TouchableRipple
+          role={selected === undefined ? "button" : "checkbox"}
+          aria-checked={selected}
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={styles.flexible}
+        >
+          {content}
+        </TouchableRipple>
+      ) : (
+        <View accessible style={styles.flexible}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </Card>
+  );
+}
+
+function TriggerSummary({ trigger }: TriggerCardProps): ReactNode {
+  const { i18n } = useTranslation();
+  const [firstEntry] = trigger.entries;
+  if (trigger.entries.length === 1 && firstEntry?.kind === "text")
+    return <TemplateText {...SUMMARY_TEXT_PROPS} template={firstEntry.text} />;
+  return (
+    <AppText {...SUMMARY_TEXT_PROPS}>
+      {getTriggerSummary(trigger, i18n.language)}
+    </AppText>
+  );
+}
+
+function TriggerDetails({
+  trigger,
+  categoryName,
+}: TriggerCardProps): ReactNode {
+  const { t } = useTranslation(["triggers", "triggerList"]);
+  const styles = useStyles();
+  const isPremium = useIsPremium();
+  const { entries } = trigger;
+  // The last use of a sole entry also deletes its trigger.
+  const remainingUses = Math.min(
+    trigger.remainingUses ?? Infinity,
+    (entries.length === 1 ? entries[0]?.remainingUses : null) ?? Infinity,
+  );
+
+  return (
+    <View style={styles.details}>
+      {categoryName ? <Badge label={categoryName} /> : null}
+      {isPremium && remainingUses !== Infinity && (
+        <Badge
+          tone="warning"
+          icon="timer-sand"
+          label={t("usesLeft", { count: remainingUses })}
+        />
+      )}
+      {!isPremium && usesPremiumFeatures(trigger) && (
+        <Badge
+          tone="warning"
+          icon="lock"
+          label={t("triggerList:needsPremium")}
+        />
+      )}
+      <AppText variant="badge" color="secondaryText" style={styles.entryCount}>
+        {t("entryCount", { count: entries.length })}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: { flexDirection: "row", alignItems: "center" },
+  selectedCard: { borderColor: colors.primary },
+  flexible: { flex: 1 },
+  content: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingLeft: 14,
+    paddingVertical: SPACING.md,
+  },
+  fullWidthContent: { paddingRight: 14 },
+  checkTile: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.primary,
+  },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+    marginTop: 6,
+  },
+  entryCount: { paddingVertical: 3, fontWeight: "400" },
+}));

@@ -1,0 +1,25 @@
+import type { Trigger } from "./models";
+
+export type TriggerFilter =
+  | { type: "all" }
+  | { type: "favorites" }
+  /** A null `categoryId` selects the uncategorized triggers. */
+  | { type: "category"; categoryId: string | null };
+
+export const NO_FILTER: TriggerFilter = { type: "all" };
+
+export function filterTriggers(
+  triggers: readonly Trigger[],
+  filter: TriggerFilter,
+): readonly Trigger[] {
+  switch (filter.type) {
+    case "all":
+      return triggers;
+    case "favorites":
+      return triggers.filter(({ favorite }) => favorite);
+    case "category":
+      return triggers.filter(
+        ({ categoryId }) => categoryId === filter.categoryId,
+      );
+  }
+}
