@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/common/components/AppText";
+import { Chip } from "@/common/components/Chip";
+import { TextField } from "@/common/components/TextField";
+
+import {
+  buildPrompt,
+  type PromptForm,
+  validatePromptForm,
+} from "../domain/promptForm";
+import { formatToken } from "../domain/writeTemplate";
+import { ChipRow } from "./ChipRow";
+import { InsertDialog } from "./InsertDialog";
+import type { TokenPickerProps } from "./tokenPickerProps";
+
+const MODES = ["text", "choices"] as const;
+
+export function PromptDialog({
+  onInsert,
+  onClose,
+}: TokenPickerProps): ReactNode {
+  const { t } = useTranslation("templates");
+  const [form, setForm] = useState<PromptForm>({
+    mode: "text",
+    label: "",
+    defaultValue: "",
+    choices: "",
+  });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const errors = validatePromptForm(form);
+  const isValid = !errors.label && !errors.values;
+  const visibleErrors = isSubmitted ? errors : {};
+  const valuesError =
+    visibleErrors.values && t(`prompt.errors.${visibleErrors.values}`);
+
+  const submitForm = (): void => {
+    setIsSubmitted(true);
+    if (isValid) onInsert(buildPrompt(form));
+  };
+
+  return (
+    <InsertDialog
+      title={t("prompt.title")}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <AppText color="secondaryText">{t("prompt.description")}</AppText>
+      <ChipRow>
+        {MODES.map((mode) => (
+          <Chip
+            key={mode}
+            label={t(`prompt.modes.${mode}`)}
+            selected={mode === form.mode}
+            onPress={() => setForm({ ...form, mode })}
+          />
+        ))}
+      </ChipRow>
+      <TextField
+        autoFocus
+        label={t("prompt.label")}
+        placeholder={t(`prompt.labelExample.${form.mode}`)}
+        error={visibleErrors.label && t(`prompt.errors.${visibleErrors.label}`)}
+        value={form.label}
+        onChangeText={(label) => setForm({ ...form, label })}
+      />
+      {form.mode === "text" ? (
+        <TextField
+          key="defaultValue"
+          label={t("prompt.defaultValue")}
+          hint={t("prompt.defaultValueHint")}
+          error={valuesError}
+          value={form.defaultValue}
+          onChangeText={(defaultValue) => setForm({ ...form, defaultValue })}
+          onSubmitEditing={submitForm}
+        />
+      ) : (
+        <TextField
+          key="choices"
+          multiline
+          label={t("prompt.choices")}
+          placeholder={t("prompt.choicesExample")}
+          hint={t("prompt.choicesHint")}
+          error={valuesError}
+          value={form.choices}
+          onChangeText={(choices) => setForm({ ...form, choices })}
+        />
+      )}
+      {isValid && (
+        <AppText variant="code" color="primary">
+          {formatToken(buildPrompt(form))}
+        </AppText>
+      )}
+    </InsertDialog>
+  );
+}
