@@ -125,9 +125,7 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
           )}
         </View>
       )}
-      <View style={styles.adSlot}>
-        <AdSlot />
-      </View>
+      <AdSlot />
     </TabScreen>
   );
 }
@@ -137,5 +135,4 @@ const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.lg },
   notices: { gap: CARD_GAP },
   emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.lg },
-  adSlot: { paddingHorizontal: SPACING.lg },
 });
