@@ -1,0 +1,49 @@
+import type { TextChangedEvent } from "@/platform/textExpander";
+
+import type { TextChange } from "../domain/textChange";
+
+/** The field events that arrive while an edit is under way. */
+export interface EventBacklog {
+  /** Oldest first. The edit removes those that it accounts for. */
+  events: TextChangedEvent[];
+  /** The user's last change among the removed events. */
+  lastUserChange: TextChange | null;
+  lostFieldIds: Set<number>;
+  /** Ends the edit's current wait for an event. */
+  notifyWaiter: () => void;
+}
+
+export function createEventBacklog(): EventBacklog {
+  return {
+    events: [],
+    lastUserChange: null,
+    lostFieldIds: new Set(),
+    notifyWaiter: () => undefined,
+  };
+}
+
+/** Removes and returns the oldest event, if it belongs to `fieldId`. */
+export function takeEvent(
+  { events }: EventBacklog,
+  fieldId: number,
+): TextChangedEvent | undefined {
+  return events[0]?.fieldId === fieldId ? events.shift() : undefined;
+}
+
+/** Resolves to true on the next event, or to false once `timeout` resolves. */
+export function waitForEvent(
+  backlog: EventBacklog,
+  timeout: Promise<void>,
+): Promise<boolean> {
+  return new Promise((resolve, reject) => {
+    backlog.notifyWaiter = () => resolve(true);
+    timeout.then(() => resolve(false), reject);
+  });
+}
+
+export function recordUserChange(
+  backlog: EventBacklog,
+  change: TextChange,
+): void {
+  if (change.text !== change.beforeText) backlog.lastUserChange = change;
+}

@@ -1,0 +1,124 @@
+import type { RenderedText } from "@/features/Templates/domain/renderTemplate";
+import type { EditMethod } from "@/platform/textExpander";
+
+import {
+  buildEdit,
+  createTarget,
+  type EditTarget,
+  type FieldContent,
+  findResultCaretIndex,
+  rebaseTarget,
+} from "../domain/edit";
+import { computeTextChange } from "../domain/textChange";
+import { recordUserChange, takeEvent } from "./eventBacklog";
+import { type EditContext, verifyEdit } from "./verifyEdit";
+
+const EDIT_METHODS: readonly EditMethod[] = ["inputConnection", "setText"];
+/** Each keystroke that overtakes a request costs one attempt. */
+const MAX_ATTEMPT_COUNT = 20;
+// After a form or the notification shade closes, an editor can take 850 ms to
+// become active again.
+const FIELD_POLL_TIMEOUT_MS = 1500;
+const FIELD_POLL_INTERVAL_MS = 50;
+
+export type EditOutcome =
+  | (FieldContent & {
+      status: "applied";
+      /** On the monotonic clock. */
+      editedAt: number;
+      /** The user changed the field between the match and the result. */
+      wasInterrupted: boolean;
+    })
+  /** The user changed the range to replace. */
+  | { status: "canceled" }
+  | { status: "failed" };
+
+/** Resolves to the field's current text, or to null when the field is gone. */
+async function readCurrentText(
+  { editor, clock, backlog }: EditContext,
+  { fieldId, text }: EditTarget,
+): Promise<string | null> {
+  const deadline = clock.getElapsedRealtime() + FIELD_POLL_TIMEOUT_MS;
+  let snapshot = await editor.readField(fieldId);
+  while (!snapshot) {
+    if (
+      backlog.lostFieldIds.has(fieldId) ||
+      clock.getElapsedRealtime() >= deadline
+    )
+      return null;
+    await editor.focusField(fieldId);
+    await clock.waitForDelay(FIELD_POLL_INTERVAL_MS);
+    snapshot = await editor.readField(fieldId);
+  }
+  // The snapshot includes every change reported so far.
+  for (
+    let event = takeEvent(backlog, fieldId);
+    event;
+    event = takeEvent(backlog, fieldId)
+  )
+    recordUserChange(backlog, computeTextChange(event, text));
+  return snapshot.text;
+}
+
+async function restoreOverwrittenText(
+  context: EditContext,
+  field: FieldContent & { fieldId: number },
+  overwrittenText: string,
+): Promise<FieldContent> {
+  const outcome = await performEdit(
+    context,
+    createTarget(field, field.caretIndex, field.caretIndex),
+    { text: overwrittenText, cursorIndex: null },
+  );
+  return outcome.status === "applied" ? outcome : field;
+}
+
+/**
+ * Replaces the range of `initialTarget`, keeping what the user types meanwhile.
+ * It tries the next edit method only while that range is provably unchanged.
+ */
+export async function performEdit(
+  context: EditContext,
+  initialTarget: EditTarget,
+  replacement: RenderedText,
+): Promise<EditOutcome> {
+  const { editor, clock } = context;
+  const methods = [...EDIT_METHODS];
+  let target = initialTarget;
+
+  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
+    const [method] = methods;
+    if (!method) break;
+    const edit = buildEdit(target, replacement);
+    const result = await editor.applyEdit({ ...edit.request, method });
+    const editedAt = clock.getElapsedRealtime();
+
+    if (result === "unsupported" || result === "rejected") {
+      methods.shift();
+      continue;
+    }
+    if (result === "dispatched") {
+      const verification = await verifyEdit(context, target, edit);
+      if (verification.status === "fieldLost") break;
+      if (verification.status === "applied") {
+        const { text, overwrittenText } = verification;
+        const caretIndex = findResultCaretIndex(edit, text);
+        const field = { fieldId: target.fieldId, text, caretIndex };
+        const content = overwrittenText
+          ? await restoreOverwrittenText(context, field, overwrittenText)
+          : field;
+        const wasInterrupted =
+          target !== initialTarget || overwrittenText !== "";
+        return { ...content, status: "applied", editedAt, wasInterrupted };
+      }
+      methods.shift();
+    }
+
+    const text = await readCurrentText(context, target);
+    if (text === null) break;
+    const rebasedTarget = rebaseTarget(target, text);
+    if (!rebasedTarget) return { status: "canceled" };
+    target = rebasedTarget;
+  }
+  return { status: "failed" };
+}
