@@ -101,6 +101,7 @@ export const settingsTranslations = defineTranslations({
       noResults: {
         title: "No apps found",
         message: "Check the spelling, or try part of the name.",
+        action: "Show all apps",
       },
       empty: {
         title: "No apps to list",
@@ -213,6 +214,7 @@ export const settingsTranslations = defineTranslations({
       noResults: {
         title: "No se encontró ninguna app",
         message: "Revisa lo escrito o prueba con parte del nombre.",
+        action: "Ver todas las apps",
       },
       empty: {
         title: "No hay apps que mostrar",

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import { Row } from "@/common/components/Row";
 import { useServices } from "@/common/services/useServices";
+import { AdsConsentRow } from "@/features/Premium/components/AdsConsentRow";
 
 export function PrivacyRows(): ReactNode {
   const { t } = useTranslation("settings");
@@ -22,6 +23,7 @@ export function PrivacyRows(): ReactNode {
         value={t(`lock.${lockMode}`)}
         onPress={() => navigation.navigate("LockSettings")}
       />
+      <AdsConsentRow />
     </>
   );
 }
