@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
@@ -8,15 +8,18 @@ interface ScrollContentProps {
   children: ReactNode;
   /** The distance to keep between the caret and the keyboard. */
   keyboardOffset?: number;
+  ref?: ComponentProps<typeof KeyboardAwareScrollView>["ref"];
 }
 
 /** A screen's padded, scrolling body, which keeps the focused field visible. */
 export function ScrollContent({
   children,
   keyboardOffset = 64,
+  ref,
 }: ScrollContentProps): ReactNode {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={keyboardOffset}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
