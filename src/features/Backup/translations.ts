@@ -1,3 +1,6 @@
 import { defineTranslations } from "@/common/i18n/defineTranslations";
 
-export const backupTranslations = defineTranslations({ en: {}, es: {} });
+import { en } from "./locales/en";
+import { es } from "./locales/es";
+
+export const backupTranslations = defineTranslations({ en, es });

@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/common/components/AppText";
+import { Button } from "@/common/components/Button";
+import { Card } from "@/common/components/Card";
+import { useServices } from "@/common/services/useServices";
+import { SPACING } from "@/common/theme/metrics";
+
+import { splitRecoveryCode } from "../domain/recoveryCode";
+
+export function RecoveryCodeCard({ code }: { code: string }): ReactNode {
+  const { t } = useTranslation();
+  const { platform, feedback } = useServices();
+  const groups = splitRecoveryCode(code);
+
+  const copyCode = (): void =>
+    feedback.runAction(async () => {
+      await platform.clipboard.setText(groups.join("-"));
+      feedback.showMessage(t("copied"));
+    });
+
+  return (
+    <Card style={styles.card}>
+      <View testID="recovery-code" style={styles.groups}>
+        {groups.map((group, index) => (
+          <AppText
+            key={index}
+            // Spaces make TalkBack spell the group out.
+            aria-label={Array.from(group).join(" ")}
+            variant="keyword"
+            color="primary"
+            style={styles.group}
+          >
+            {group}
+          </AppText>
+        ))}
+      </View>
+      <Button
+        variant="text"
+        icon="content-copy"
+        label={t("copy")}
+        onPress={copyCode}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xs,
+  },
+  groups: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  // Four groups a line; at a large font scale they wrap sooner.
+  group: {
+    minWidth: "24.5%",
+    fontSize: 21,
+    lineHeight: 36,
+    paddingHorizontal: SPACING.xs,
+    textAlign: "center",
+  },
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+
+import { AppText } from "@/common/components/AppText";
+
+import { ConfirmDialog, type ConfirmDialogProps } from "./ConfirmDialog";
+import { RecoveryCodeCard } from "./RecoveryCodeCard";
+
+interface SaveCodeDialogProps extends Omit<ConfirmDialogProps, "children"> {
+  message: string;
+  code: string;
+}
+
+/** Asks the user to keep `code` before going on. */
+export function SaveCodeDialog({
+  message,
+  code,
+  ...dialogProps
+}: SaveCodeDialogProps): ReactNode {
+  return (
+    <ConfirmDialog {...dialogProps}>
+      <AppText color="secondaryText">{message}</AppText>
+      <RecoveryCodeCard code={code} />
+    </ConfirmDialog>
+  );
+}
