@@ -69,7 +69,8 @@ export const templatesTranslations = defineTranslations({
       insertTitle: "Insert a variable",
       description:
         "Save a value once, like your phone number, and use it in any trigger.",
-      listHint: "Change a value here and every trigger that uses it follows.",
+      listHint:
+        "A change here applies to every trigger that uses the variable.",
       emptyTitle: "No variables yet",
       create: "New variable",
       edit: "Edit variable",

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
 
 import { Button } from "@/common/components/Button";
 import { Dialog } from "@/common/components/Dialog";
@@ -37,6 +38,10 @@ export function VariableDialog({
   );
   const [draft, setDraft] = useState(initialDraft);
   const [error, setError] = useState<VariableError | null>(null);
+  const isConfirming = useStore(
+    feedback.store,
+    (state) => state.confirmation !== null,
+  );
   const valueRef = useRef<TextFieldHandle>(null);
   const errorMessage = error
     ? t(`variables.errors.${error}`, { maxLength: MAX_TEXT_LENGTH })
@@ -67,6 +72,8 @@ export function VariableDialog({
       if (canClose) onClose();
     });
 
+  // TalkBack could otherwise reach this dialog behind the confirmation.
+  if (isConfirming) return null;
   return (
     <Dialog
       title={t(variable ? "variables.edit" : "variables.create")}

@@ -1,5 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useAnimatedRef } from "react-native-reanimated";
 import { useStore } from "zustand";
 
 import { Button } from "@/common/components/Button";
@@ -45,6 +47,7 @@ export function TriggerEditorScreen({
   const [openedTrigger] = useState(storedTrigger);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isWriting, setIsWriting] = useState(false);
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const keywordRef = useRef<TextFieldHandle>(null);
   const textRef = useRef<TextFieldHandle>(null);
   const usesRef = useRef<TextFieldHandle>(null);
@@ -100,6 +103,7 @@ export function TriggerEditorScreen({
       session={session}
       showsErrors={showsErrors}
       textFieldRef={textRef}
+      scrollRef={scrollRef}
     />
   );
 
@@ -114,7 +118,7 @@ export function TriggerEditorScreen({
         />
       }
     >
-      <ScrollContent keyboardOffset={INSERT_BAR_CLEARANCE}>
+      <ScrollContent ref={scrollRef} keyboardOffset={INSERT_BAR_CLEARANCE}>
         {holdsDeletedEntry && !isWriting && (
           <Notice
             tone="warning"

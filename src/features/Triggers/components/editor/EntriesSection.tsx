@@ -23,19 +23,21 @@ import {
   isBlankEntry,
 } from "../../services/triggerDraftStore";
 import { useLibrary } from "../../services/useLibrary";
-import { EntryList } from "./EntryList";
+import { EntryList, type ScrollRef } from "./EntryList";
 import { TemplateField } from "./TemplateField";
 
 interface EntriesSectionProps {
   session: DraftSession;
   showsErrors: boolean;
   textFieldRef: RefObject<TextFieldHandle | null>;
+  scrollRef: ScrollRef;
 }
 
 export function EntriesSection({
   session,
   showsErrors,
   textFieldRef,
+  scrollRef,
 }: EntriesSectionProps): ReactNode {
   const { t } = useTranslation(["editor", "triggers"]);
   const styles = useStyles();
@@ -98,7 +100,11 @@ export function EntriesSection({
           </Card>
         </>
       ) : (
-        <EntryList session={session} onOpenEntry={openEntry} />
+        <EntryList
+          session={session}
+          scrollRef={scrollRef}
+          onOpenEntry={openEntry}
+        />
       )}
       {showsErrors && !soleEntry && draft.entries.some(validateEntry) && (
         <Notice

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Sortable from "react-native-sortables";
+import Sortable, { type SortableGridProps } from "react-native-sortables";
 import { useStore } from "zustand";
 
 import { Button } from "@/common/components/Button";
@@ -18,12 +18,20 @@ import { useDeleteEntry } from "./useDeleteEntry";
 // The grid is not virtualized, and an import can give a trigger many entries.
 const PAGE_SIZE = 30;
 
+export type ScrollRef = SortableGridProps<Entry>["scrollableRef"];
+
 interface EntryListProps {
   session: DraftSession;
+  /** The scroll view that a drag near its edge scrolls. */
+  scrollRef: ScrollRef;
   onOpenEntry: (entryId: string) => void;
 }
 
-export function EntryList({ session, onOpenEntry }: EntryListProps): ReactNode {
+export function EntryList({
+  session,
+  scrollRef,
+  onOpenEntry,
+}: EntryListProps): ReactNode {
   const { t } = useTranslation("editor");
   const { feedback, platform } = useServices();
   const deleteEntry = useDeleteEntry(session);
@@ -67,6 +75,7 @@ export function EntryList({ session, onOpenEntry }: EntryListProps): ReactNode {
         customHandle
         data={visibleEntries}
         renderItem={renderEntry}
+        scrollableRef={scrollRef}
         rowGap={SPACING.sm}
         overDrag="vertical"
         dragActivationDelay={0}

@@ -1,0 +1,44 @@
+import type { Trigger } from "@/features/Triggers/domain/models";
+import { screen, userEvent } from "@testing-library/react-native";
+
+
+import { addTriggers } from "./buildTrigger";
+import { createTestServices, type TestServices } from "./createTestServices";
+import { renderApp } from "./renderApp";
+
+export async function pressControl(
+  name: string | RegExp,
+  role: "button" | "radio" | "switch" = "button",
+): Promise<void> {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/** Mounts the app on `triggers` and opens the first one, or else a new trigger. */
+export async function renderTriggerEditor(
+  triggers: Trigger[] = [],
+  { premium = false } = {},
+): Promise<TestServices> {
+  const services = await createTestServices({ premium });
+  await services.settings.update({ adsConsent: false });
+  await addTriggers(services, triggers);
+  await renderApp(services);
+  const [firstTrigger] = triggers;
+  await userEvent.press(
+    await screen.findByText(firstTrigger?.keyword ?? "Create"),
+  );
+  return services;
+}
+
+/** Saves the open editor, and resolves to the stored trigger with `keyword`. */
+export async function submitTrigger(
+  { library }: TestServices,
+  keyword: string,
+): Promise<Trigger | undefined> {
+  await pressControl("Save");
+  await screen.findByRole("tab", { name: "Triggers" });
+  return library.store.getState().triggersByNormalizedKeyword.get(keyword);
+}
