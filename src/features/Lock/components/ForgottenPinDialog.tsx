@@ -36,12 +36,12 @@ export function ForgottenPinDialog({
     >
       <AppText color="secondaryText">{t("forgottenPin.message")}</AppText>
       <FeatureItem
-        icon="numeric-1"
+        icon="delete-outline"
         title={t("forgottenPin.clear.title")}
         description={t("forgottenPin.clear.description")}
       />
       <FeatureItem
-        icon="numeric-2"
+        icon="backup-restore"
         title={t("forgottenPin.restore.title")}
         description={t("forgottenPin.restore.description")}
       />

@@ -97,8 +97,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xl,
     paddingBottom: SPACING.md,
   },
-  header: { alignItems: "center", gap: SPACING.xl },
-  compactHeader: { gap: SPACING.md },
+  header: { alignItems: "center", gap: SPACING.xl, marginBottom: SPACING.sm },
+  compactHeader: { gap: SPACING.md, marginBottom: 0 },
   centered: { textAlign: "center" },
   // Reserves two lines, so that a message does not move the keys.
   message: { minHeight: 60, maxWidth: 300, justifyContent: "center" },

@@ -77,7 +77,7 @@ export function PaywallScreen({
           onPress={closePaywall}
         />
       </SafeAreaView>
-      <ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
         <LinearGradient
           colors={[colors.gradientStart, colors.gradientEnd]}
           style={styles.hero}
@@ -131,7 +131,10 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.md,
     backgroundColor: colors.gradientStart,
   },
+  content: { flexGrow: 1 },
   hero: {
+    flexGrow: 1,
+    justifyContent: "center",
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xl,
     paddingBottom: SPACING.xl,
@@ -140,7 +143,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   title: { fontSize: 32, lineHeight: 40 },
   planName: { fontWeight: "500" },
-  benefits: { gap: SPACING.lg, padding: SPACING.xl },
+  benefits: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.xl },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.xl,
