@@ -1,19 +1,16 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { I18nextProvider, useTranslation } from "react-i18next";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { ModalLayer } from "@/common/components/ModalLayer";
 import { FeedbackHost } from "@/common/feedback/FeedbackHost";
 import { ServicesContext } from "@/common/services/useServices";
 import { DARK_PALETTE } from "@/common/theme/palette";
-import { ThemeProvider } from "@/common/theme/ThemeProvider";
 import { useColors } from "@/common/theme/useTheme";
 import { LockGate } from "@/features/Lock/components/LockGate";
 
+import { AppProviders } from "./AppProviders";
 import { ErrorBoundary } from "./ErrorBoundary";
 import { FailureScreen } from "./FailureScreen";
 import { LoadingScreen } from "./LoadingScreen";
@@ -25,22 +22,13 @@ interface RootProps {
 }
 
 export function Root({ runtime }: RootProps): ReactNode {
-  const { i18n, settings, platform } = runtime.shell;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
-            <ThemeProvider settings={settings}>
-              <ThemedStatusBar />
-              <ErrorBoundary crashReporter={platform.crashReporter}>
-                <AppContent runtime={runtime} />
-              </ErrorBoundary>
-            </ThemeProvider>
-          </I18nextProvider>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <AppProviders shell={runtime.shell}>
+      <ThemedStatusBar />
+      <ErrorBoundary crashReporter={runtime.shell.platform.crashReporter}>
+        <AppContent runtime={runtime} />
+      </ErrorBoundary>
+    </AppProviders>
   );
 }
 

@@ -1,8 +1,6 @@
+import { AppProviders } from "@/app/AppProviders";
 import { ServicesContext } from "@/common/services/useServices";
-import { ThemeProvider } from "@/common/theme/ThemeProvider";
 import { createRoot } from "react-dom/client";
-import { I18nextProvider } from "react-i18next";
-import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { DevPanel } from "./DevPanel";
 import type { PreviewServices } from "./previewServices";
@@ -30,14 +28,10 @@ export function mountDevPanel(services: PreviewServices): void {
   });
 
   createRoot(panel).render(
-    <SafeAreaProvider>
-      <I18nextProvider i18n={services.i18n}>
-        <ThemeProvider settings={services.settings}>
-          <ServicesContext value={services}>
-            <DevPanel showApp={() => panel.classList.remove("open")} />
-          </ServicesContext>
-        </ThemeProvider>
-      </I18nextProvider>
-    </SafeAreaProvider>,
+    <AppProviders shell={services}>
+      <ServicesContext value={services}>
+        <DevPanel showApp={() => panel.classList.remove("open")} />
+      </ServicesContext>
+    </AppProviders>,
   );
 }
