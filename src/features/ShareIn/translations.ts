@@ -27,7 +27,8 @@ export const shareInTranslations = defineTranslations({
     },
     failed: {
       title: "Nothing was added",
-      message: "Go back to the other app and share it again.",
+      message:
+        "Go back to the other app to try again, or to share something else.",
       textEmpty: "The other app shared no text",
       textTooLong: "This text is longer than {{maxLength, number}} characters",
     },
@@ -60,7 +61,7 @@ export const shareInTranslations = defineTranslations({
     },
     failed: {
       title: "No se ha añadido nada",
-      message: "Vuelve a la otra app y compártelo de nuevo.",
+      message: "Vuelve a la otra app para reintentarlo o compartir otra cosa.",
       textEmpty: "La otra app no ha compartido ningún texto",
       textTooLong: "Este texto tiene más de {{maxLength, number}} caracteres",
     },

@@ -111,6 +111,7 @@ export function ShareForm({
         <FailureNotices failures={contents.failures} />
         <SharePreview
           entries={entries}
+          compact={destination.type === "existing"}
           onRemove={(entryId) =>
             setEntries(entries.filter(({ id }) => id !== entryId))
           }

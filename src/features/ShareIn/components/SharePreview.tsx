@@ -12,12 +12,19 @@ import { truncateText } from "@/common/utils/text";
 import { parseTemplate } from "@/features/Templates/domain/parseTemplate";
 import { CONTENT_ICONS } from "@/features/Triggers/components/contentIcons";
 import { FilePreview } from "@/features/Triggers/components/FilePreview";
-import { type Entry, isFileEntry } from "@/features/Triggers/domain/models";
+import {
+  type Entry,
+  type EntryContent,
+  type FileContent,
+  isFileEntry,
+} from "@/features/Triggers/domain/models";
 
 const MAX_PREVIEW_LENGTH = 1000;
 
 interface SharePreviewProps {
   entries: readonly Entry[];
+  /** Draws a sole file as a row, without its thumbnail. */
+  compact: boolean;
   onRemove: (entryId: string) => void;
 }
 
@@ -30,12 +37,16 @@ function unescapeTemplate(template: string): string {
 
 export function SharePreview({
   entries,
+  compact,
   onRemove,
 }: SharePreviewProps): ReactNode {
   const { t, i18n } = useTranslation("shareIn");
   const [firstEntry] = entries;
-  if (firstEntry && entries.length === 1)
-    return <EntryPreview entry={firstEntry} />;
+  const hasSeveralFiles = entries.length > 1;
+  if (firstEntry && !isFileEntry(firstEntry))
+    return <TextPreview entry={firstEntry} />;
+  if (firstEntry && !hasSeveralFiles && !compact)
+    return <FilePreview content={firstEntry} />;
 
   return (
     <Card>
@@ -46,11 +57,13 @@ export function SharePreview({
           title={fileName}
           description={formatFileSize(sizeBytes, i18n.language)}
           trailing={
-            <IconButton
-              icon="close"
-              label={t("removeFile", { fileName })}
-              onPress={() => onRemove(id)}
-            />
+            hasSeveralFiles && (
+              <IconButton
+                icon="close"
+                label={t("removeFile", { fileName })}
+                onPress={() => onRemove(id)}
+              />
+            )
           }
         />
       ))}
@@ -58,8 +71,11 @@ export function SharePreview({
   );
 }
 
-function EntryPreview({ entry }: { entry: Entry }): ReactNode {
-  if (isFileEntry(entry)) return <FilePreview content={entry} />;
+function TextPreview({
+  entry,
+}: {
+  entry: Exclude<EntryContent, FileContent>;
+}): ReactNode {
   const text = entry.kind === "link" ? entry.url : unescapeTemplate(entry.text);
   return (
     <Card padded style={styles.textCard}>

@@ -18,6 +18,8 @@ import {
 export interface ShareInService {
   /** The shares that are neither saved nor discarded, oldest first. */
   store: StoreApi<{ shares: readonly Share[] }>;
+  /** Queues the share at once; resolves when its files are in storage. */
+  receiveShare: (content: SharedContent) => Promise<void>;
   removeShare: (shareId: string) => void;
 }
 
@@ -67,12 +69,9 @@ export function createShareInService({
     }));
   };
 
-  platform.shareReceiver.onContentShared((content) => {
-    receiveShare(content).catch(platform.crashReporter.reportError);
-  });
-
   return {
     store,
+    receiveShare,
     removeShare: (shareId) =>
       store.setState(({ shares }) => ({
         shares: shares.filter(({ id }) => id !== shareId),

@@ -1,5 +1,4 @@
 import {
-  includesAllTerms,
   normalizeSearchText,
   parseSearchTerms,
 } from "@/common/utils/searchText";
@@ -10,6 +9,7 @@ import type { Entry, Trigger } from "./models";
 export const SEARCH_WARMUP_BATCH_SIZE = 250;
 
 interface SearchDocument {
+  trigger: Trigger;
   keyword: string;
   /** The keyword, then each entry's label and content. */
   fullText: string;
@@ -31,6 +31,7 @@ export function getSearchDocument(trigger: Trigger): SearchDocument {
     (entry) => `${entry.label}\n${getEntryContent(entry)}`,
   );
   const document = {
+    trigger,
     keyword: normalizeSearchText(trigger.keyword),
     fullText: normalizeSearchText([trigger.keyword, ...entryTexts].join("\n")),
   };
@@ -40,20 +41,27 @@ export function getSearchDocument(trigger: Trigger): SearchDocument {
 
 /**
  * The triggers that contain every word of `query`, ignoring case and accents.
- * Keyword matches come first; each group keeps the order of `triggers`.
+ * Those whose keyword has the first word come first; each group keeps the
+ * order of `triggers`.
  */
 export function searchTriggers(
   triggers: readonly Trigger[],
   query: string,
 ): readonly Trigger[] {
   const terms = parseSearchTerms(query);
-  if (terms.length === 0) return triggers;
+  const [firstTerm] = terms;
+  if (firstTerm === undefined) return triggers;
+
+  // One pass a term: each later pass sees only what the earlier ones matched.
+  let matches = triggers.map(getSearchDocument);
+  for (const term of terms)
+    matches = matches.filter(({ fullText }) => fullText.includes(term));
+
   const keywordMatches: Trigger[] = [];
   const contentMatches: Trigger[] = [];
-  for (const trigger of triggers) {
-    const { keyword, fullText } = getSearchDocument(trigger);
-    if (includesAllTerms(keyword, terms)) keywordMatches.push(trigger);
-    else if (includesAllTerms(fullText, terms)) contentMatches.push(trigger);
+  for (const { trigger, keyword } of matches) {
+    if (keyword.includes(firstTerm)) keywordMatches.push(trigger);
+    else contentMatches.push(trigger);
   }
   return keywordMatches.concat(contentMatches);
 }

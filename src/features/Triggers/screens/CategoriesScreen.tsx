@@ -7,7 +7,6 @@ import { Card } from "@/common/components/Card";
 import { EmptyState } from "@/common/components/EmptyState";
 import { Fab } from "@/common/components/Fab";
 import { Icon } from "@/common/components/Icon";
-import { IconTile } from "@/common/components/IconTile";
 import { Row } from "@/common/components/Row";
 import { StackScreen } from "@/common/components/StackScreen";
 import { useServices } from "@/common/services/useServices";
@@ -78,9 +77,9 @@ export function CategoriesScreen(): ReactNode {
             {categories.map((category) => (
               <Row
                 key={category.id}
-                leading={<IconTile name="tag-outline" />}
+                icon="tag-outline"
                 title={category.name}
-                description={t("triggers:triggerCount", {
+                value={t("triggers:triggerCount", {
                   count: triggerCounts.get(category.id) ?? 0,
                 })}
                 trailing={<Icon name="dots-vertical" />}

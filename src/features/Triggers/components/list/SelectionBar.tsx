@@ -70,7 +70,7 @@ export function SelectionBar({
     <View style={styles.bar}>
       <IconButton
         icon="close"
-        color="onPrimaryContainer"
+        color="onPrimary"
         label={t("selection.clear")}
         onPress={clearSelection}
       />
@@ -79,7 +79,7 @@ export function SelectionBar({
         aria-label={countLabel}
         aria-live="polite"
         variant="title"
-        color="onPrimaryContainer"
+        color="onPrimary"
         numberOfLines={1}
         maxFontSizeMultiplier={1.4}
         style={styles.count}
@@ -89,7 +89,7 @@ export function SelectionBar({
       {soleTrigger && (
         <IconButton
           icon="content-copy"
-          color="onPrimaryContainer"
+          color="onPrimary"
           label={t("duplicate.action")}
           onPress={() => {
             duplicateTrigger(soleTrigger);
@@ -99,19 +99,19 @@ export function SelectionBar({
       )}
       <IconButton
         icon="tag-outline"
-        color="onPrimaryContainer"
+        color="onPrimary"
         label={t("selection.moveToCategory")}
         onPress={() => setOpenSheet("category")}
       />
       <IconButton
         icon="trash-can-outline"
-        color="onPrimaryContainer"
+        color="onPrimary"
         label={t("common:delete")}
         onPress={() => feedback.runAction(() => deleteTriggers(triggerIds))}
       />
       <IconButton
         icon="dots-vertical"
-        color="onPrimaryContainer"
+        color="onPrimary"
         label={t("moreOptions")}
         onPress={() => setOpenSheet("menu")}
       />
@@ -143,7 +143,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     marginHorizontal: SPACING.md,
     borderRadius: RADIUS.full,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.primary,
   },
   count: { flex: 1, marginLeft: SPACING.xs },
 }));

@@ -1,7 +1,6 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
+import { Pressable, View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
 import { Badge } from "@/common/components/Badge";
@@ -44,6 +43,8 @@ export function TriggerCard({
   onLongPress,
 }: TriggerCardProps): ReactNode {
   const styles = useStyles();
+  // A ripple would stop short of `trailing`, so the whole card is tinted.
+  const [isPressed, setIsPressed] = useState(false);
   const content = (
     <View style={[styles.content, !trailing && styles.fullWidthContent]}>
       {selected ? (
@@ -64,17 +65,25 @@ export function TriggerCard({
   );
 
   return (
-    <Card style={[styles.card, selected && styles.selectedCard]}>
+    <Card
+      style={[
+        styles.card,
+        selected && styles.selectedCard,
+        isPressed && styles.pressedCard,
+      ]}
+    >
       {onPress ? (
-        <TouchableRipple
+        <Pressable
           role={selected === undefined ? "button" : "checkbox"}
           aria-checked={selected}
           onPress={onPress}
           onLongPress={onLongPress}
+          onPressIn={() => setIsPressed(true)}
+          onPressOut={() => setIsPressed(false)}
           style={styles.flexible}
         >
           {content}
-        </TouchableRipple>
+        </Pressable>
       ) : (
         <View accessible style={styles.flexible}>
           {content}
@@ -138,6 +147,7 @@ function TriggerDetails({
 const useStyles = createStylesHook((colors) => ({
   card: { flexDirection: "row", alignItems: "center" },
   selectedCard: { borderColor: colors.primary },
+  pressedCard: { backgroundColor: colors.cardOutline },
   flexible: { flex: 1 },
   content: {
     flexDirection: "row",

@@ -45,7 +45,7 @@ export const TriggerListItem = memo(function TriggerListItem({
       }
       onLongPress={() => onToggleSelection(id)}
       trailing={
-        <>
+        <View>
           <IconButton
             icon={favorite ? "star" : "star-outline"}
             color={favorite ? "primary" : "secondaryText"}
@@ -53,7 +53,7 @@ export const TriggerListItem = memo(function TriggerListItem({
             onPress={() => updateTriggers([id], { favorite: !favorite })}
           />
           {draggable && <DragHandle trigger={trigger} />}
-        </>
+        </View>
       }
     />
   );
