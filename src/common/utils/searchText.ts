@@ -16,3 +16,11 @@ export function normalizeSearchText(text: string): string {
 export function parseSearchTerms(query: string): string[] {
   return normalizeSearchText(query).match(/\S+/g) ?? [];
 }
+
+/** `normalizedText` must come from `normalizeSearchText`. */
+export function includesAllTerms(
+  normalizedText: string,
+  terms: readonly string[],
+): boolean {
+  return terms.every((term) => normalizedText.includes(term));
+}
