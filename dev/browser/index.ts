@@ -11,9 +11,13 @@ const platform = createBrowserPlatform();
 const runtime = startApp(platform);
 
 // Escape stands in for Android's Back.
-document.addEventListener("keydown", ({ key }) => {
-  if (key === "Escape") platform.device.pressBack();
-});
+document.addEventListener(
+  "keydown",
+  ({ key }) => {
+    if (key === "Escape") platform.device.pressBack();
+  },
+  { capture: true },
+);
 
 runtime.store.subscribe(({ startup }) => {
   if (startup.status !== "ready") return;

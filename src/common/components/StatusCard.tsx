@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     minHeight: 72,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
