@@ -61,7 +61,11 @@ export function SelectionBar({
       ...MOVES.map(({ name, icon, offset }) => ({
         icon,
         title: t(`move.${name}`),
-        onPress: () => moveTrigger(soleTrigger.id, offset),
+        onPress: () => {
+          moveTrigger(soleTrigger.id, offset);
+          // A one-step move keeps the selection, so that it can be repeated.
+          if (!Number.isFinite(offset)) clearSelection();
+        },
       })),
     );
   }
