@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Card } from "@/common/components/Card";
+import { IconTile } from "@/common/components/IconTile";
+import { Row } from "@/common/components/Row";
+
+import type { ColumnMapping } from "../domain/sourceFile";
+import type { FilePreview } from "../hooks/useFilePreview";
+import { ColumnsDialog } from "./ColumnsDialog";
+import { FORMAT_ICONS } from "./formatIcons";
+
+interface FileCardProps {
+  preview: FilePreview;
+  onChangeColumns: (columns: ColumnMapping) => void;
+}
+
+/** The file's name and format. For a table, it opens the choice of columns. */
+export function FileCard({
+  preview: { fileName, format, layout },
+  onChangeColumns,
+}: FileCardProps): ReactNode {
+  const { t } = useTranslation("importExport");
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  return (
+    <Card>
+      <Row
+        leading={<IconTile name={FORMAT_ICONS[format]} />}
+        title={fileName}
+        description={t(`formats.${format}`)}
+        value={layout && t("preview.columns.title")}
+        valueColor="primary"
+        onPress={layout && (() => setIsDialogOpen(true))}
+      />
+      {layout && isDialogOpen && (
+        <ColumnsDialog
+          layout={layout}
+          convertsMacros={format === "textExpander"}
+          onApply={onChangeColumns}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import type { LibraryState } from "@/features/Triggers/domain/libraryState";
+import type { Trigger } from "@/features/Triggers/domain/models";
+
+import { convertSnippets } from "./convertSnippets";
+import {
+  findNewEntries,
+  getEntryValue,
+  type ImportedTrigger,
+} from "./importedTrigger";
+import { mergeVariables } from "./mergeVariables";
+import type { SkippedSnippet, SourceFile, SourceVariable } from "./sourceFile";
+
+export interface Conflict {
+  imported: ImportedTrigger;
+  stored: Trigger;
+}
+
+/** What importing a file would do to a library. */
+export interface ImportPreview {
+  added: ImportedTrigger[];
+  conflicts: Conflict[];
+  skipped: SkippedSnippet[];
+  variables: SourceVariable[];
+  renamedVariables: ReadonlyMap<string, string>;
+  /** Created even when no imported trigger is in them. */
+  categories: string[];
+}
+
+export function buildPreview(
+  source: SourceFile,
+  state: LibraryState,
+  storedVariables: readonly SourceVariable[],
+): ImportPreview {
+  const { variables, renamedVariables } = mergeVariables(
+    source.variables ?? [],
+    storedVariables,
+  );
+  const { triggers, skipped } = convertSnippets(
+    source,
+    state,
+    renamedVariables,
+  );
+
+  const added: ImportedTrigger[] = [];
+  const conflicts: Conflict[] = [];
+  for (const imported of triggers) {
+    const { keyword, normalizedKeyword, entries } = imported;
+    const stored = state.triggersByNormalizedKeyword.get(normalizedKeyword);
+    if (!stored) added.push(imported);
+    else if (findNewEntries(entries, stored).length > 0)
+      conflicts.push({ imported, stored });
+    else {
+      const sourceText = entries.map(getEntryValue).join(" · ");
+      skipped.push({ keyword, sourceText, reason: "alreadyImported" });
+    }
+  }
+
+  const categories = source.categories ?? [];
+  return { added, conflicts, skipped, variables, renamedVariables, categories };
+}
