@@ -1,11 +1,10 @@
-import { createStore, type StoreApi } from "zustand/vanilla";
-
 import type { Clock } from "@/platform/clock";
 import type {
   EditRequest,
   EditResult,
   TextChangedEvent,
 } from "@/platform/textExpander";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
 const LATE_ECHO_DELAY_MS = 450;
 
@@ -147,9 +146,14 @@ export function createFakeEditor({
       request.method === "setText"
         ? writeRange(0, store.getState().text.length, requestedText)
         : writeRange(startIndex, endIndex, replacement);
-    store.setState({
-      caretIndex: Math.min(request.caretIndex, change.text.length),
-    });
+    // A commit leaves the caret after whatever the editor accepted of it.
+    const isCaretAfterCommit =
+      request.method === "inputConnection" &&
+      request.caretIndex === startIndex + replacement.length;
+    if (!isCaretAfterCommit) {
+      const caretIndex = Math.min(request.caretIndex, change.text.length);
+      store.setState({ caretIndex });
+    }
     echoChange(change);
   };
 

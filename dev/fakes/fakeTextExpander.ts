@@ -1,6 +1,4 @@
-import { createStore, type StoreApi } from "zustand/vanilla";
-
-import { createEventChannel } from "@/common/utils/eventChannel";
+import { createEventEmitter } from "@/common/utils/eventEmitter";
 import type { Clock } from "@/platform/clock";
 import type { OverlayKind, OverlayModel } from "@/platform/overlayModel";
 import type {
@@ -11,6 +9,7 @@ import type {
   TextExpander,
   TextExpanderEvents,
 } from "@/platform/textExpander";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
 import {
   createFakeEditor,
@@ -73,14 +72,12 @@ export function createFakeTextExpander({
     helperField: null,
     ignoresEdits: false,
   }));
-  const events = createEventChannel<{ name: string; event: unknown }>();
+  const { addListener, emit: emitEvent } =
+    createEventEmitter<TextExpanderEvents>();
   let configuration: ServiceConfiguration | null = null;
   /** The field that the user last typed in. Each change of field takes a new id. */
   let activeSource: FieldSource | null = null;
   let activeFieldId = 0;
-
-  const emitEvent: FakeTextExpander["emitEvent"] = (name, event) =>
-    events.emit({ name, event });
 
   const isReadable = ({ packageName, isPassword }: FieldSource): boolean =>
     packageName === OWN_PACKAGE_NAME ||
@@ -171,11 +168,7 @@ export function createFakeTextExpander({
     store,
     emitEvent,
     createField: (options) => createField(HOST_PACKAGE_NAME, options),
-    addListener: (name, listener) =>
-      events.subscribe((emitted) => {
-        if (emitted.name === name)
-          listener(emitted.event as TextExpanderEvents[typeof name]);
-      }),
+    addListener,
     configureService: async (nextConfiguration) => {
       configuration = nextConfiguration;
       releaseFieldIfFiltered();

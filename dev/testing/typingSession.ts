@@ -1,6 +1,6 @@
-import { splitGraphemes } from "unicode-segmenter/grapheme";
-
 import type { OverlayItem } from "@/platform/overlayModel";
+import type { NotificationKind } from "@/platform/textExpander";
+import { splitGraphemes } from "unicode-segmenter/grapheme";
 
 import type { FakeField, FakeTextExpander } from "../fakes/fakeTextExpander";
 import type { TestPlatform } from "./createTestServices";
@@ -30,6 +30,8 @@ export interface TypingSession {
   selectSuggestion: (keyword: string) => Promise<void>;
   selectEntry: (label: string) => Promise<void>;
   submitPrompts: (answers?: Record<string, string>) => Promise<void>;
+  /** Without `actionId`, a tap on the notification's body. */
+  tapNotification: (kind: NotificationKind, actionId?: string) => Promise<void>;
   /** Closes the topmost overlay, with `answers` typed into a prompt form. */
   dismissOverlay: (answers?: Record<string, string>) => Promise<void>;
 }
@@ -154,6 +156,15 @@ export function createTypingSession(
       }),
     selectSuggestion: (keyword) => runStep(() => selectItem(true, keyword)),
     selectEntry: (label) => runStep(() => selectItem(false, label)),
+    tapNotification: (kind, actionId) =>
+      runStep(() => {
+        const notification = textExpander.store.getState().notifications[kind];
+        if (!notification) throw new Error(`no ${kind} notification is posted`);
+        textExpander.emitEvent("onNotificationAction", {
+          requestId: notification.requestId,
+          actionId: actionId ?? null,
+        });
+      }),
     submitPrompts: (answers) => runStep(() => closeOverlay("confirm", answers)),
     dismissOverlay: (answers) =>
       runStep(() => closeOverlay("dismiss", answers)),

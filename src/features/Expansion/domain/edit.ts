@@ -14,6 +14,11 @@ export interface EditTarget {
   caretIndex: number;
 }
 
+export interface EditPlan {
+  target: EditTarget;
+  replacement: RenderedText;
+}
+
 export interface Edit {
   request: Omit<EditRequest, "method">;
   /** The whole field after the edit. */
@@ -79,7 +84,7 @@ function mapCaretIndex(target: EditTarget, replacement: RenderedText): number {
     : caretIndex + text.length - (endIndex - startIndex);
 }
 
-export function buildEdit(target: EditTarget, rendered: RenderedText): Edit {
+export function buildEdit({ target, replacement: rendered }: EditPlan): Edit {
   const { fieldId, text, startIndex } = target;
   const cursorIndex = rendered.cursorIndex ?? rendered.text.length;
   const movedText =
@@ -104,7 +109,7 @@ export function buildEdit(target: EditTarget, rendered: RenderedText): Edit {
 
 /**
  * Whether `edit`, and not the user, turned `previousText` into `text`. An editor
- * may alter the result, but it still differs from the place where the edit does,
+ * may alter the result, but its difference starts no later than the requested one,
  * and is neither a keystroke nor a deletion.
  */
 export function isEditResult(

@@ -57,25 +57,23 @@ function rankTriggers(index: KeywordIndex, typedText: string): Trigger[] {
 
   const hasMatchingLabel = (entry: Entry): boolean =>
     labelContains(entry, query);
-  const findGroup = ({
-    normalizedKeyword,
-    entries,
-  }: Trigger): number | null => {
-    if (normalizedKeyword.startsWith(typedText))
-      return normalizedKeyword === typedText ? EXACT_GROUP : STARTS_WITH_GROUP;
-    return normalizedKeyword.includes(query, prefixLength) ||
-      entries.some(hasMatchingLabel)
-      ? CONTAINS_GROUP
-      : null;
-  };
 
   // Keeping only the best few avoids sorting the library on each keystroke.
   const bestRanks: RankedTrigger[] = [];
   for (const trigger of index.triggersByNormalizedKeyword.values()) {
-    const group = findGroup(trigger);
-    if (group === null) continue;
-    const rank = { trigger, group };
+    const { normalizedKeyword, entries } = trigger;
     const lastRank = bestRanks[MAX_SUGGESTION_COUNT - 1];
+    let group = CONTAINS_GROUP;
+    if (normalizedKeyword.startsWith(typedText))
+      group = normalizedKeyword === typedText ? EXACT_GROUP : STARTS_WITH_GROUP;
+    if (lastRank && group > lastRank.group) continue;
+    const isMatch =
+      group !== CONTAINS_GROUP ||
+      normalizedKeyword.includes(query, prefixLength) ||
+      entries.some(hasMatchingLabel);
+    if (!isMatch) continue;
+
+    const rank = { trigger, group };
     if (lastRank && compareRanks(rank, lastRank) > 0) continue;
     bestRanks.push(rank);
     bestRanks.sort(compareRanks).splice(MAX_SUGGESTION_COUNT);

@@ -1,8 +1,6 @@
 import { splitGraphemes } from "unicode-segmenter/grapheme";
 
-import type { RenderedText } from "@/features/Templates/domain/renderTemplate";
-
-import type { EditTarget, FieldContent } from "./edit";
+import type { EditPlan, EditTarget, FieldContent } from "./edit";
 import { computeDifference, isKeystroke, type TextChange } from "./textChange";
 import type { UseRecord } from "./uses";
 
@@ -70,7 +68,7 @@ export function isUndoBackspace(
 export function planUndo(
   { target: typed }: ExpansionLog,
   text: string,
-): { target: EditTarget; replacement: RenderedText } {
+): EditPlan {
   const startIndex = Math.min(
     typed.startIndex,
     computeDifference(text, typed.text).startIndex,
@@ -103,7 +101,10 @@ export function updateRestoredRange(
   change: TextChange,
 ): RestoredRange | null {
   if (!range || change.startIndex >= range.endIndex) return range;
-  const isAutocorrection =
-    change.startIndex > range.startIndex && !isKeystroke(change);
+  const isReplacement = change.removedText !== "" && change.insertedText !== "";
+  // A keyboard either replaces the word, or deletes it and then inserts another.
+  const isAutocorrection = isReplacement
+    ? change.startIndex >= range.startIndex
+    : change.startIndex > range.startIndex && !isKeystroke(change);
   return isAutocorrection ? range : null;
 }

@@ -1,23 +1,18 @@
-import type { RenderedText } from "@/features/Templates/domain/renderTemplate";
-
-import { buildEdit, type EditTarget } from "../domain/edit";
+import { buildEdit, type EditPlan } from "../domain/edit";
+import type { TextChange } from "../domain/textChange";
 import { type Engine, enterState, IDLE, NO_FIELD } from "./engineState";
-import { createEventBacklog, type EventBacklog } from "./eventBacklog";
+import { createEventBacklog } from "./eventBacklog";
 import { type EditOutcome, performEdit } from "./performEdit";
 
-type ReplaceRange = (
-  target: EditTarget,
-  replacement: RenderedText,
-) => Promise<EditOutcome>;
+type ReplaceRange = (plan: EditPlan) => Promise<EditOutcome>;
 
-/** Locates the user's last insertion, which was made before the edit, in its result. */
-function rebaseLastUserChange(
-  { lastUserChange }: EventBacklog,
-  text: string,
-  caretIndex: number,
-): EventBacklog["lastUserChange"] {
-  const insertedText = lastUserChange?.insertedText;
-  if (!insertedText || !text.endsWith(insertedText, caretIndex)) return null;
+/** Locates `change`, which the user made during the edit, in the edit's result. */
+function rebaseInsertion(
+  change: TextChange | null,
+  { text, caretIndex, typedText }: Extract<EditOutcome, { status: "applied" }>,
+): TextChange | null {
+  const insertedText = change?.insertedText;
+  if (!insertedText || !typedText.endsWith(insertedText)) return null;
   const startIndex = caretIndex - insertedText.length;
   const beforeText = text.slice(0, startIndex) + text.slice(caretIndex);
   return {
@@ -39,8 +34,9 @@ export async function editField(
   const backlog = createEventBacklog();
   const context = { editor, clock: services.platform.clock, backlog };
 
-  const replaceRange: ReplaceRange = async (target, replacement) => {
-    const outcome = await performEdit(context, target, replacement);
+  const replaceRange: ReplaceRange = async (plan) => {
+    const { target } = plan;
+    const outcome = await performEdit(context, plan);
     if (engine.field.fieldId !== target.fieldId) return outcome;
     const { text, caretIndex } =
       outcome.status === "applied" ? outcome : target;
@@ -49,10 +45,10 @@ export async function editField(
       fieldId: target.fieldId,
       text,
       caretIndex,
-      requestedText: buildEdit(target, replacement).resultText,
+      requestedText: buildEdit(plan).resultText,
     };
     if (outcome.status === "applied")
-      backlog.lastUserChange = rebaseLastUserChange(backlog, text, caretIndex);
+      backlog.lastUserChange = rebaseInsertion(backlog.lastUserChange, outcome);
     return outcome;
   };
 

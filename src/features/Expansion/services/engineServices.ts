@@ -45,11 +45,11 @@ export function createPresentationFactory({
 /** An uncaught error would stop expansion, so every event handler runs through this. */
 export function runHandler(
   { platform }: Pick<EngineServices, "platform">,
-  handler: () => Promise<unknown> | undefined | void,
+  handler: () => unknown,
 ): void {
   const { reportError } = platform.crashReporter;
   try {
-    handler()?.catch(reportError);
+    Promise.resolve(handler()).catch(reportError);
   } catch (error) {
     reportError(error);
   }

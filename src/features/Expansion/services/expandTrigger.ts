@@ -73,7 +73,7 @@ export async function insertTemplate(
   if (!rendered) return rejectAsTooLarge(engine, trigger);
 
   await editField(engine, async (replaceRange) => {
-    const outcome = await replaceRange(target, rendered);
+    const outcome = await replaceRange({ target, replacement: rendered });
     if (outcome.status === "failed") {
       await showMessage(engine, "editFailed", trigger, () =>
         engine.openHelper(rendered.text),
@@ -108,7 +108,10 @@ function shareFile(
   return editField(engine, async (replaceRange) => {
     if ((await platform.fileSystem.getFileSize(uri)) === null)
       return showMessage(engine, "fileMissing", trigger);
-    const outcome = await replaceRange(target, { text: "", cursorIndex: null });
+    const outcome = await replaceRange({
+      target,
+      replacement: { text: "", cursorIndex: null },
+    });
     if (outcome.status === "applied") await openShareSheet();
     if (outcome.status === "failed")
       await showMessage(engine, "fileEditFailed", trigger, openShareSheet);
@@ -152,9 +155,8 @@ export function undoExpansion(
   engine: Engine,
   log: ExpansionLog,
 ): Promise<void> {
-  const { target, replacement } = planUndo(log, engine.field.text);
   return editField(engine, async (replaceRange) => {
-    const outcome = await replaceRange(target, replacement);
+    const outcome = await replaceRange(planUndo(log, engine.field.text));
     if (outcome.status !== "applied") return;
     const { fieldId, startIndex, endIndex } = log.target;
     if (engine.field.fieldId === fieldId)

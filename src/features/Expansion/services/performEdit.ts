@@ -1,14 +1,15 @@
-import type { RenderedText } from "@/features/Templates/domain/renderTemplate";
 import type { EditMethod } from "@/platform/textExpander";
 
 import {
   buildEdit,
-  createTarget,
+  type Edit,
+  type EditPlan,
   type EditTarget,
   type FieldContent,
   findResultCaretIndex,
   rebaseTarget,
 } from "../domain/edit";
+import { planRepair } from "../domain/repair";
 import { computeTextChange } from "../domain/textChange";
 import { recordUserChange, takeEvent } from "./eventBacklog";
 import { type EditContext, verifyEdit } from "./verifyEdit";
@@ -28,6 +29,8 @@ export type EditOutcome =
       editedAt: number;
       /** The user changed the field between the match and the result. */
       wasInterrupted: boolean;
+      /** What the user added at the caret in that time. */
+      typedText: string;
     })
   /** The user changed the range to replace. */
   | { status: "canceled" }
@@ -60,17 +63,26 @@ async function readCurrentText(
   return snapshot.text;
 }
 
-async function restoreOverwrittenText(
+/** Accepts `text` as the result of `edit`, once it holds all of the user's own text. */
+async function acceptResult(
   context: EditContext,
-  field: FieldContent & { fieldId: number },
+  edit: Edit,
+  text: string,
   overwrittenText: string,
 ): Promise<FieldContent> {
-  const outcome = await performEdit(
-    context,
-    createTarget(field, field.caretIndex, field.caretIndex),
-    { text: overwrittenText, cursorIndex: null },
-  );
-  return outcome.status === "applied" ? outcome : field;
+  const result = { text, caretIndex: findResultCaretIndex(edit, text) };
+  const repair = planRepair(edit, result, overwrittenText);
+  if (repair) {
+    const outcome = await performEdit(context, repair);
+    return outcome.status === "applied" ? outcome : result;
+  }
+  if (text === edit.resultText) return result;
+
+  // An editor that alters the text also decides where the caret ends.
+  const snapshot = await context.editor.readField(edit.request.fieldId);
+  return snapshot?.text === text && snapshot.selectionEnd >= 0
+    ? { text, caretIndex: snapshot.selectionEnd }
+    : result;
 }
 
 /**
@@ -79,8 +91,7 @@ async function restoreOverwrittenText(
  */
 export async function performEdit(
   context: EditContext,
-  initialTarget: EditTarget,
-  replacement: RenderedText,
+  { target: initialTarget, replacement }: EditPlan,
 ): Promise<EditOutcome> {
   const { editor, clock } = context;
   const methods = [...EDIT_METHODS];
@@ -89,7 +100,7 @@ export async function performEdit(
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
     const [method] = methods;
     if (!method) break;
-    const edit = buildEdit(target, replacement);
+    const edit = buildEdit({ target, replacement });
     const result = await editor.applyEdit({ ...edit.request, method });
     const editedAt = clock.getElapsedRealtime();
 
@@ -102,14 +113,23 @@ export async function performEdit(
       if (verification.status === "fieldLost") break;
       if (verification.status === "applied") {
         const { text, overwrittenText } = verification;
-        const caretIndex = findResultCaretIndex(edit, text);
-        const field = { fieldId: target.fieldId, text, caretIndex };
-        const content = overwrittenText
-          ? await restoreOverwrittenText(context, field, overwrittenText)
-          : field;
-        const wasInterrupted =
-          target !== initialTarget || overwrittenText !== "";
-        return { ...content, status: "applied", editedAt, wasInterrupted };
+        const content = await acceptResult(
+          context,
+          edit,
+          text,
+          overwrittenText,
+        );
+        const typedText =
+          target.trailingText.slice(initialTarget.trailingText.length) +
+          overwrittenText;
+        const wasInterrupted = target !== initialTarget || typedText !== "";
+        return {
+          ...content,
+          status: "applied",
+          editedAt,
+          wasInterrupted,
+          typedText,
+        };
       }
       methods.shift();
     }

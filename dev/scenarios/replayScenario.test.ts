@@ -1,0 +1,27 @@
+import { replayScenario } from "./replayScenario";
+import { scenarioFileSchema } from "./scenarioSchema";
+import typingScenarios from "./typing.json";
+
+describe("replayScenario", () => {
+  it.each(scenarioFileSchema.parse(typingScenarios))(
+    "$name",
+    async (scenario) => {
+      expect(await replayScenario(scenario)).toMatchObject({
+        outcome: scenario.expected,
+        errors: [],
+      });
+    },
+  );
+
+  it("reports a step that is impossible, and continues", async () => {
+    const steps = [{ selectEntry: "North" }, { typeText: "a" }];
+    const [scenario] = scenarioFileSchema.parse([
+      { name: "no picker", triggers: [], steps },
+    ]);
+
+    expect(await replayScenario(scenario)).toMatchObject({
+      outcome: { field: "a‸" },
+      errors: [expect.stringContaining("steps[0]")],
+    });
+  });
+});
