@@ -12,7 +12,7 @@ import {
 } from "../domain/dateForm";
 import type { DateSegment } from "../domain/segments";
 import { ChipRow } from "./ChipRow";
-import { InsertDialog } from "./InsertDialog";
+import { FormDialog } from "./FormDialog";
 import { TemplatePreview } from "./TemplatePreview";
 import type { TokenPickerProps } from "./tokenPickerProps";
 
@@ -31,17 +31,20 @@ export function CustomDateDialog({
   onClose,
 }: CustomDateDialogProps): ReactNode {
   const { t } = useTranslation("templates");
-  const [form, setForm] = useState<DateForm>({
+  const [initialForm] = useState<DateForm>({
     type,
     pattern: INITIAL_PATTERNS[type],
     amount: String(initialOffset?.amount ?? 0),
     unit: initialOffset?.unit ?? UNITS[type][0],
   });
+  const [form, setForm] = useState(initialForm);
   const token = buildDateSegment(form);
 
   return (
-    <InsertDialog
+    <FormDialog
       title={t(`date.title.${type}`)}
+      submitLabel={t("insert")}
+      hasUnsavedChanges={form !== initialForm}
       onSubmit={() => token && onInsert(token)}
       onClose={onClose}
     >
@@ -52,7 +55,7 @@ export function CustomDateDialog({
         label={t("date.pattern")}
         hint={t(`date.patternHint.${type}`)}
         error={isValidFormPattern(form) ? undefined : t("date.patternInvalid")}
-        value={form.pattern}
+        defaultValue={form.pattern}
         onChangeText={(pattern) => setForm({ ...form, pattern })}
       />
       <TextField
@@ -60,7 +63,7 @@ export function CustomDateDialog({
         label={t("date.amount")}
         hint={t("date.amountHint")}
         error={isValidFormAmount(form) ? undefined : t("date.amountInvalid")}
-        value={form.amount}
+        defaultValue={form.amount}
         onChangeText={(amount) => setForm({ ...form, amount })}
       />
       <ChipRow>
@@ -74,6 +77,6 @@ export function CustomDateDialog({
         ))}
       </ChipRow>
       <TemplatePreview segments={token ? [token] : []} />
-    </InsertDialog>
+    </FormDialog>
   );
 }

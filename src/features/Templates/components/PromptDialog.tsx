@@ -12,22 +12,23 @@ import {
 } from "../domain/promptForm";
 import { formatToken } from "../domain/writeTemplate";
 import { ChipRow } from "./ChipRow";
-import { InsertDialog } from "./InsertDialog";
+import { FormDialog } from "./FormDialog";
 import type { TokenPickerProps } from "./tokenPickerProps";
 
 const MODES = ["text", "choices"] as const;
+const EMPTY_FORM: PromptForm = {
+  mode: "text",
+  label: "",
+  defaultValue: "",
+  choices: "",
+};
 
 export function PromptDialog({
   onInsert,
   onClose,
 }: TokenPickerProps): ReactNode {
   const { t } = useTranslation("templates");
-  const [form, setForm] = useState<PromptForm>({
-    mode: "text",
-    label: "",
-    defaultValue: "",
-    choices: "",
-  });
+  const [form, setForm] = useState(EMPTY_FORM);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const errors = validatePromptForm(form);
   const isValid = !errors.label && !errors.values;
@@ -41,8 +42,10 @@ export function PromptDialog({
   };
 
   return (
-    <InsertDialog
+    <FormDialog
       title={t("prompt.title")}
+      submitLabel={t("insert")}
+      hasUnsavedChanges={form !== EMPTY_FORM}
       onSubmit={submitForm}
       onClose={onClose}
     >
@@ -62,7 +65,7 @@ export function PromptDialog({
         label={t("prompt.label")}
         placeholder={t(`prompt.labelExample.${form.mode}`)}
         error={visibleErrors.label && t(`prompt.errors.${visibleErrors.label}`)}
-        value={form.label}
+        defaultValue={form.label}
         onChangeText={(label) => setForm({ ...form, label })}
       />
       {form.mode === "text" ? (
@@ -71,7 +74,7 @@ export function PromptDialog({
           label={t("prompt.defaultValue")}
           hint={t("prompt.defaultValueHint")}
           error={valuesError}
-          value={form.defaultValue}
+          defaultValue={form.defaultValue}
           onChangeText={(defaultValue) => setForm({ ...form, defaultValue })}
           onSubmitEditing={submitForm}
         />
@@ -83,7 +86,7 @@ export function PromptDialog({
           placeholder={t("prompt.choicesExample")}
           hint={t("prompt.choicesHint")}
           error={valuesError}
-          value={form.choices}
+          defaultValue={form.choices}
           onChangeText={(choices) => setForm({ ...form, choices })}
         />
       )}
@@ -92,6 +95,6 @@ export function PromptDialog({
           {formatToken(buildPrompt(form))}
         </AppText>
       )}
-    </InsertDialog>
+    </FormDialog>
   );
 }

@@ -1,10 +1,6 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
 
-import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
 import { TextField, type TextFieldHandle } from "@/common/components/TextField";
 import { useServices } from "@/common/services/useServices";
 import { createId } from "@/common/utils/createId";
@@ -12,6 +8,7 @@ import { createId } from "@/common/utils/createId";
 import { MAX_TEXT_LENGTH } from "../domain/segments";
 import type { Variable, VariableError } from "../domain/variable";
 import type { VariablesService } from "../services/variablesService";
+import { FormDialog } from "./FormDialog";
 
 interface VariableDialogProps {
   /** The variable to edit; without it the dialog creates one. */
@@ -38,10 +35,6 @@ export function VariableDialog({
   );
   const [draft, setDraft] = useState(initialDraft);
   const [error, setError] = useState<VariableError | null>(null);
-  const isConfirming = useStore(
-    feedback.store,
-    (state) => state.confirmation !== null,
-  );
   const valueRef = useRef<TextFieldHandle>(null);
   const errorMessage = error
     ? t(`variables.errors.${error}`, { maxLength: MAX_TEXT_LENGTH })
@@ -58,41 +51,15 @@ export function VariableDialog({
       if (saveError) setError(saveError);
       else onSaved(trimmedDraft);
     });
-  const dismissDialog = (): void =>
-    feedback.runAction(async () => {
-      const canClose =
-        draft === initialDraft ||
-        (await feedback.requestConfirmation({
-          title: t("common:discard.title"),
-          message: t("common:discard.message"),
-          confirmLabel: t("common:discard.confirm"),
-          cancelLabel: t("common:discard.cancel"),
-          destructive: true,
-        }));
-      if (canClose) onClose();
-    });
 
-  // TalkBack could otherwise reach this dialog behind the confirmation.
-  if (isConfirming) return null;
   return (
-    <Dialog
+    <FormDialog
       title={t(variable ? "variables.edit" : "variables.create")}
-      onDismiss={dismissDialog}
-      actions={
-        <>
-          {onDelete && (
-            <Button
-              destructive
-              variant="text"
-              label={t("common:delete")}
-              onPress={onDelete}
-              style={styles.deleteButton}
-            />
-          )}
-          <Button variant="text" label={t("common:cancel")} onPress={onClose} />
-          <Button label={t("common:save")} onPress={submitDraft} />
-        </>
-      }
+      submitLabel={t("common:save")}
+      hasUnsavedChanges={draft !== initialDraft}
+      onSubmit={submitDraft}
+      onDelete={onDelete}
+      onClose={onClose}
     >
       <TextField
         autoFocus={initialDraft.name === ""}
@@ -104,7 +71,7 @@ export function VariableDialog({
         label={t("variables.name")}
         hint={t("variables.nameHint")}
         error={error === "valueTooLong" ? undefined : errorMessage}
-        value={draft.name}
+        defaultValue={draft.name}
         onChangeText={(name) => updateDraft({ name })}
         onSubmitEditing={() => valueRef.current?.focus()}
       />
@@ -114,11 +81,9 @@ export function VariableDialog({
         autoFocus={initialName !== ""}
         label={t("variables.value")}
         error={error === "valueTooLong" ? errorMessage : undefined}
-        value={draft.value}
+        defaultValue={draft.value}
         onChangeText={(value) => updateDraft({ value })}
       />
-    </Dialog>
+    </FormDialog>
   );
 }
-
-const styles = StyleSheet.create({ deleteButton: { marginRight: "auto" } });

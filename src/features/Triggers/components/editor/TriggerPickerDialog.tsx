@@ -25,11 +25,29 @@ interface TriggerPickerDialogProps extends TokenPickerProps {
 }
 
 export function TriggerPickerDialog({
-  excludedId,
-  onInsert,
   onClose,
+  ...searchProps
 }: TriggerPickerDialogProps): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
+  return (
+    <Dialog
+      title={t("triggerPicker.title")}
+      onDismiss={onClose}
+      actions={
+        <Button variant="text" label={t("common:cancel")} onPress={onClose} />
+      }
+    >
+      <TriggerSearch {...searchProps} />
+    </Dialog>
+  );
+}
+
+/** Holds the query inside the portal, so that its field never gets a stale value. */
+function TriggerSearch({
+  excludedId,
+  onInsert,
+}: Omit<TriggerPickerDialogProps, "onClose">): ReactNode {
+  const { t } = useTranslation("editor");
   const state = useLibrary((libraryState) => libraryState);
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
@@ -69,48 +87,39 @@ export function TriggerPickerDialog({
     </TouchableRipple>
   );
 
+  if (triggers.length === 0) {
+    return (
+      <EmptyState
+        picture="lightning-bolt-outline"
+        title={t("triggerPicker.emptyTitle")}
+        message={t("triggerPicker.emptyMessage")}
+      />
+    );
+  }
   return (
-    <Dialog
-      title={t("triggerPicker.title")}
-      onDismiss={onClose}
-      actions={
-        <Button variant="text" label={t("common:cancel")} onPress={onClose} />
-      }
-    >
-      {triggers.length === 0 ? (
-        <EmptyState
-          picture="lightning-bolt-outline"
-          title={t("triggerPicker.emptyTitle")}
-          message={t("triggerPicker.emptyMessage")}
-        />
-      ) : (
-        <>
-          <AppText color="secondaryText">
-            {t("triggerPicker.description")}
-          </AppText>
-          <SearchField
-            label={t("triggerPicker.search")}
-            value={query}
-            onChangeText={setQuery}
+    <>
+      <AppText color="secondaryText">{t("triggerPicker.description")}</AppText>
+      <SearchField
+        label={t("triggerPicker.search")}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <View style={styles.results}>
+        {results.slice(0, MAX_RESULT_COUNT).map(renderResult)}
+        {results.length === 0 && (
+          <EmptyState
+            picture="magnify"
+            title={t("triggerPicker.noResultsTitle")}
+            message={t("triggerPicker.noResultsMessage")}
           />
-          <View style={styles.results}>
-            {results.slice(0, MAX_RESULT_COUNT).map(renderResult)}
-            {results.length === 0 && (
-              <EmptyState
-                picture="magnify"
-                title={t("triggerPicker.noResultsTitle")}
-                message={t("triggerPicker.noResultsMessage")}
-              />
-            )}
-            {results.length > MAX_RESULT_COUNT && (
-              <AppText color="secondaryText" style={styles.result}>
-                {t("triggerPicker.more")}
-              </AppText>
-            )}
-          </View>
-        </>
-      )}
-    </Dialog>
+        )}
+        {results.length > MAX_RESULT_COUNT && (
+          <AppText color="secondaryText" style={styles.result}>
+            {t("triggerPicker.more")}
+          </AppText>
+        )}
+      </View>
+    </>
   );
 }
 

@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
+
+import { Button } from "@/common/components/Button";
+import { Dialog } from "@/common/components/Dialog";
+import { useServices } from "@/common/services/useServices";
+
+interface FormDialogProps {
+  title: string;
+  submitLabel: string;
+  /** Makes Back and a tap outside ask before they close the dialog. */
+  hasUnsavedChanges: boolean;
+  onSubmit: () => void;
+  onDelete?: () => void;
+  onClose: () => void;
+  /**
+   * Give text fields `defaultValue`. The portal delivers props one commit late,
+   * so Android would revert each keystroke to a stale `value` and move the caret.
+   */
+  children: ReactNode;
+}
+
+export function FormDialog({
+  title,
+  submitLabel,
+  hasUnsavedChanges,
+  onSubmit,
+  onDelete,
+  onClose,
+  children,
+}: FormDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const { feedback } = useServices();
+  const isConfirming = useStore(
+    feedback.store,
+    (state) => state.confirmation !== null,
+  );
+
+  const dismissDialog = (): void =>
+    feedback.runAction(async () => {
+      const canClose =
+        !hasUnsavedChanges ||
+        (await feedback.requestConfirmation({
+          title: t("discard.title"),
+          message: t("discard.message"),
+          confirmLabel: t("discard.confirm"),
+          cancelLabel: t("discard.cancel"),
+          destructive: true,
+        }));
+      if (canClose) onClose();
+    });
+
+  // TalkBack could otherwise reach this dialog behind the confirmation.
+  if (isConfirming) return null;
+  return (
+    <Dialog
+      title={title}
+      onDismiss={dismissDialog}
+      actions={
+        <>
+          {onDelete && (
+            <Button
+              destructive
+              variant="text"
+              label={t("delete")}
+              onPress={onDelete}
+              style={styles.deleteButton}
+            />
+          )}
+          <Button variant="text" label={t("cancel")} onPress={onClose} />
+          <Button label={submitLabel} onPress={onSubmit} />
+        </>
+      }
+    >
+      {children}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ deleteButton: { marginRight: "auto" } });
