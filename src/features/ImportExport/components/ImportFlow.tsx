@@ -1,10 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { createStore } from "zustand/vanilla";
 
-import { AppText } from "@/common/components/AppText";
 import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
-import { ProgressBar } from "@/common/components/ProgressBar";
 import { StackScreen } from "@/common/components/StackScreen";
 import { useServices } from "@/common/services/useServices";
 import { FreeLimitError } from "@/features/Premium/domain/freeLimits";
@@ -16,6 +14,7 @@ import type { CompletedImport } from "../services/importService";
 import { ActionBar } from "./ActionBar";
 import { ImportResult } from "./ImportResult";
 import { PreviewList } from "./PreviewList";
+import { type ImportJob, ProgressDialog } from "./ProgressDialog";
 
 interface ImportFlowProps {
   preview: FilePreview;
@@ -27,22 +26,24 @@ export function ImportFlow({
   preview,
   onChangeColumns,
 }: ImportFlowProps): ReactNode {
-  const { t } = useTranslation(["importExport", "common"]);
+  const { t } = useTranslation("importExport");
   const { feedback, importer } = useServices();
   const choices = useImportChoices(preview);
-  const [controller, setController] = useState<AbortController | null>(null);
-  const [fraction, setFraction] = useState(0);
+  const [job, setJob] = useState<ImportJob | null>(null);
   const [completed, setCompleted] = useState<CompletedImport | null>(null);
 
   const startImport = (): void =>
     feedback.runAction(async () => {
-      const nextController = new AbortController();
-      setController(nextController);
-      setFraction(0);
+      const controller = new AbortController();
+      const progress = createStore(() => 0);
+      setJob({ controller, progress });
       try {
         const result = await importer.importSelection(
           choices.buildSelection(),
-          { signal: nextController.signal, onProgress: setFraction },
+          {
+            signal: controller.signal,
+            onProgress: (fraction) => progress.setState(fraction),
+          },
         );
         setCompleted(result);
         if (!result) feedback.showMessage(t("preview.canceled"));
@@ -50,7 +51,7 @@ export function ImportFlow({
         if (!(error instanceof FreeLimitError)) throw error;
         choices.openPaywall();
       } finally {
-        setController(null);
+        setJob(null);
       }
     });
 
@@ -85,29 +86,11 @@ export function ImportFlow({
         <Button
           label={getSubmitLabel()}
           disabled={choices.triggerCount + preview.variables.length === 0}
-          loading={controller !== null}
+          loading={job !== null}
           onPress={startImport}
         />
       </ActionBar>
-      {controller && (
-        <Dialog
-          title={t("preview.progress")}
-          // A stray tap outside the dialog must not cancel a long import.
-          onDismiss={() => undefined}
-          actions={
-            <Button
-              variant="text"
-              label={t("common:cancel")}
-              onPress={() => controller.abort()}
-            />
-          }
-        >
-          <AppText color="secondaryText">
-            {t("preview.progressMessage")}
-          </AppText>
-          <ProgressBar label={t("preview.progress")} fraction={fraction} />
-        </Dialog>
-      )}
+      {job && <ProgressDialog job={job} />}
     </StackScreen>
   );
 }

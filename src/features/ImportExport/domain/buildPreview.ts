@@ -6,6 +6,7 @@ import {
   findNewEntries,
   getEntryValue,
   type ImportedTrigger,
+  truncateCategoryName,
 } from "./importedTrigger";
 import { mergeVariables } from "./mergeVariables";
 import type { SkippedSnippet, SourceFile, SourceVariable } from "./sourceFile";
@@ -55,6 +56,6 @@ export function buildPreview(
     }
   }
 
-  const categories = source.categories ?? [];
+  const categories = source.categories?.map(truncateCategoryName) ?? [];
   return { added, conflicts, skipped, variables, renamedVariables, categories };
 }

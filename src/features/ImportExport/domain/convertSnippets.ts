@@ -14,6 +14,7 @@ import {
   type ImportedEntry,
   type ImportedTrigger,
   removeDuplicateEntries,
+  truncateCategoryName,
 } from "./importedTrigger";
 import { createLimitCounter } from "./limits";
 import { createNestingResolver } from "./resolveNesting";
@@ -61,11 +62,13 @@ export function convertSnippets(
 ): ConvertedSnippets {
   const convertKeyword = createFileKeywordConverter(source, state.prefix);
   const countCharacters = createLimitCounter("tooManyCharacters");
+  // Longhand's own export is reproduced exactly, identical entries included.
+  const isOwnExport = source.format === "longhand";
   const changesPrefix =
     source.prefix !== undefined && source.prefix !== state.prefix;
   // Variable names are case-sensitive in espanso, but not in Longhand's export.
   const getNameKey = (name: string): string =>
-    source.format === "longhand" ? normalizeKeyword(name) : name;
+    isOwnExport ? normalizeKeyword(name) : name;
   const newNames = new Map(
     Array.from(renamedVariables, ([name, newName]) => [
       getNameKey(name),
@@ -96,7 +99,9 @@ export function convertSnippets(
     return buildTemplate(resolveNesting(segments));
   };
 
-  const convertEntry = ({ content, label }: SourceSnippet): ImportedEntry => {
+  const convertEntry = (snippet: SourceSnippet): ImportedEntry => {
+    const { content } = snippet;
+    const label = isOwnExport ? snippet.label : snippet.label.trim();
     if (content.kind === "skipped") throw new SkipError(content.reason);
     if (content.kind === "link") return { ...content, label };
     const template =
@@ -121,7 +126,7 @@ export function convertSnippets(
       const keyword = convertKeyword(sourceKeyword);
       validateImportedEntry(keyword, entry);
 
-      const { category } = snippet;
+      const category = truncateCategoryName(snippet.category);
       const normalizedKeyword = normalizeKeyword(keyword);
       const trigger = triggers.get(normalizedKeyword);
       if (trigger) {
@@ -141,8 +146,7 @@ export function convertSnippets(
     }
   }
 
-  // Longhand's own export is reproduced exactly, identical entries included.
-  if (source.format !== "longhand") {
+  if (!isOwnExport) {
     for (const trigger of triggers.values()) {
       if (trigger.entries.length > 1)
         trigger.entries = removeDuplicateEntries(trigger.entries);

@@ -13,6 +13,7 @@ export type ImportErrorCode =
   | "duplicateKey"
   | "noMatches"
   | "invalidQuotes"
+  | "missingColumn"
   | "singleColumn";
 
 /** Refuses a whole file. `code` selects the message that the user sees. */

@@ -1,3 +1,4 @@
+import { MAX_CATEGORY_NAME_LENGTH } from "@/features/Triggers/domain/categories";
 import type { Trigger } from "@/features/Triggers/domain/models";
 
 import type { ImportedContent } from "./sourceFile";
@@ -13,6 +14,12 @@ export interface ImportedTrigger {
 }
 
 export type ConflictResolution = "skip" | "replace" | "append";
+
+export function truncateCategoryName(name: string): string {
+  return name.length <= MAX_CATEGORY_NAME_LENGTH
+    ? name
+    : Array.from(name).slice(0, MAX_CATEGORY_NAME_LENGTH).join("").trim();
+}
 
 export function getEntryValue(entry: ImportedContent): string {
   return entry.kind === "text" ? entry.text : entry.url;

@@ -1,6 +1,5 @@
 import { createId } from "@/common/utils/createId";
 import { normalizeKeyword } from "@/common/utils/text";
-import { MAX_CATEGORY_NAME_LENGTH } from "@/features/Triggers/domain/categories";
 import type { LibraryState } from "@/features/Triggers/domain/libraryState";
 import type {
   Category,
@@ -59,12 +58,8 @@ export function planImport(
   );
   const firstSortIndex = (state.categories.at(-1)?.sortIndex ?? -1) + 1;
 
-  const findOrCreateCategory = (sourceName: string): string | null => {
-    if (sourceName === "") return null;
-    const name = Array.from(sourceName)
-      .slice(0, MAX_CATEGORY_NAME_LENGTH)
-      .join("")
-      .trim();
+  const findOrCreateCategory = (name: string): string | null => {
+    if (name === "") return null;
     const existingId = categoryIds.get(normalizeKeyword(name));
     if (existingId) return existingId;
     const id = createId();

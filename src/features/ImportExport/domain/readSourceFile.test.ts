@@ -41,6 +41,7 @@ it.each([
   ["U+0000", () => "a\0,\0b\0", "notUtf8"],
   ["no content", () => "", "empty"],
   ["only a header", () => "keyword,text", "empty"],
+  ["no text column", () => "keyword,category\na,Mail", "missingColumn"],
   ["one column", () => "Hello\nGoodbye", "singleColumn"],
   ["JSON", () => '[{"a": 1, "b": 2}]', "unknownFormat"],
   [

@@ -33,6 +33,8 @@ export const fileErrorTranslations = defineTranslations<
       "This YAML has no “matches” list. Choose a file from espanso's match folder.",
     invalidQuotes:
       "A quote on line {{lineNumber}} is not closed properly. Close it, and double any quote inside the text.",
+    missingColumn:
+      "The header of this file lacks the Keyword column or the Text column. Add it and choose the file again.",
     singleColumn:
       "This file has only one column. It needs a keyword and a text on each line, separated by a comma, a semicolon or a tab.",
   },
@@ -64,6 +66,8 @@ export const fileErrorTranslations = defineTranslations<
       "Este YAML no tiene una lista «matches». Elige un archivo de la carpeta match de espanso.",
     invalidQuotes:
       "Hay unas comillas mal cerradas en la línea {{lineNumber}}. Ciérralas y duplica las que haya dentro del texto.",
+    missingColumn:
+      "Al encabezado de este archivo le falta la columna Palabra clave o la columna Texto. Añádela y elige el archivo de nuevo.",
     singleColumn:
       "Este archivo solo tiene una columna. Cada línea necesita una palabra clave y un texto, separados por coma, punto y coma o tabulador.",
   },

@@ -25,9 +25,9 @@ export const previewTranslations = defineTranslations({
     renamedVariables:
       "You have other values under these names, so the file's variables are renamed: {{names}}.",
     free: {
-      available_one: "The free plan has room for 1 more. Get Premium for all.",
+      available_one: "Choose 1 to keep for free, or get Premium for all.",
       available_other:
-        "The free plan has room for {{count}} more. Get Premium for all.",
+        "Choose {{count}} to keep for free, or get Premium for all.",
       full: "Your free triggers are in use. Get Premium to add these.",
       premiumOnly: "Fill-ins and more than 5 entries need Premium.",
       locked: "{{keyword}} needs Premium",
@@ -100,9 +100,8 @@ export const previewTranslations = defineTranslations({
     renamedVariables:
       "Ya tienes otros valores con estos nombres, así que las variables del archivo se renombran: {{names}}.",
     free: {
-      available_one: "En el plan gratis cabe 1 más. Con Premium, todos.",
-      available_other:
-        "En el plan gratis caben {{count}} más. Con Premium, todos.",
+      available_one: "Elige 1 gratis, o llévalos todos con Premium.",
+      available_other: "Elige {{count}} gratis, o llévalos todos con Premium.",
       full: "Ya usas tus atajos gratis. Añade estos con Premium.",
       premiumOnly: "Las plantillas y más de 5 entradas requieren Premium.",
       locked: "{{keyword}} requiere Premium",

@@ -3,16 +3,27 @@ import Papa from "papaparse";
 import { ImportError } from "../importError";
 import { parseHeader } from "./csvHeader";
 
-// The first of equal scores wins, so a space after every delimiter is dropped.
-const DELIMITERS = [", ", "; ", ",", ";", "\t"];
+const DELIMITERS = [",", ";", "\t"];
 const SAMPLE_LENGTH = 20_000;
+const SAMPLE_ROW_COUNT = 50;
 const HEADER_SCORE = 4;
 const DELIMITER_AFTER_TEXT = /[^,;\s][,;\t]/;
 // Excel's declaration of the delimiter.
-const SEPARATOR_LINE = /^"?sep=(.)"?(?=\n)/i;
+const SEPARATOR_LINE = /^"?sep=([,;\t|])"?(?=\n)/i;
 
 export function isFilledCell(cell: string): boolean {
   return cell.trim() !== "";
+}
+
+function parseSample(
+  text: string,
+  delimiter: string,
+): Papa.ParseResult<string[]> {
+  return Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+    delimiter,
+    newline: "\n",
+    preview: SAMPLE_ROW_COUNT,
+  });
 }
 
 /** Higher for a row that looks like a header, or like a keyword and its text. */
@@ -25,29 +36,44 @@ function scoreRow(row: readonly string[]): number {
 
 // Papa's own guess fails under a title row, and on keywords such as `;sig`.
 function detectDelimiter(text: string): string {
-  const sample = text.slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map((delimiter) => {
-    const { data, errors } = Papa.parse<string[]>(sample, {
-      delimiter,
-      newline: "\n",
-      preview: 50,
-    });
-    const errorCount = errors.filter(
-      ({ code }) => code === "InvalidQuotes",
-    ).length;
-    return data.reduce((sum, row) => sum + scoreRow(row), 0) - errorCount;
+    const { data, errors } = parseSample(text, delimiter);
+    const quoteErrors = errors.filter(({ code }) => code === "InvalidQuotes");
+    return data.reduce((sum, row) => sum + scoreRow(row), -quoteErrors.length);
   });
-  const bestScore = Math.max(...scores);
-  return (bestScore > 0 && DELIMITERS[scores.indexOf(bestScore)]) || ",";
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
+}
+
+/**
+ * A file typed by hand may have a space after each delimiter. It is not content
+ * when the header has it, or else every row.
+ */
+function removeDelimiterSpaces(text: string, delimiter: string): string {
+  const rows = parseSample(text, delimiter).data.filter(
+    ({ length }) => length > 1,
+  );
+  const header = rows.find(parseHeader);
+  const hasSpaces = (header ? [header] : rows).every((row) =>
+    row[1]?.startsWith(" "),
+  );
+  if (!hasSpaces) return text;
+  // Matching a quoted cell whole protects the delimiters inside it.
+  const cellStart = new RegExp(`(?:([${delimiter}]) ?|^)((?:"[^"]*")*)`, "gm");
+  return text.replace(cellStart, "$1$2");
 }
 
 /** The rows of `text` that have content. Line endings must be `\n`. */
 export function parseCsvRows(text: string): string[][] {
-  const separatorLine = SEPARATOR_LINE.exec(text);
-  const body = text.slice(separatorLine?.[0].length ?? 0);
+  const [separatorLine = "", declaredDelimiter] =
+    SEPARATOR_LINE.exec(text) ?? [];
+  const delimiter = declaredDelimiter ?? detectDelimiter(text);
+  const body = removeDelimiterSpaces(
+    text.slice(separatorLine.length),
+    delimiter,
+  );
   // Papa allows spaces after a closing quote only when a line break follows.
   const { data, errors } = Papa.parse<string[]>(`${body}\n`, {
-    delimiter: separatorLine?.[1] ?? detectDelimiter(body),
+    delimiter,
     newline: "\n",
   });
   const [error] = errors;

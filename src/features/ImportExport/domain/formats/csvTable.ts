@@ -7,7 +7,7 @@ import type {
   SourceSnippet,
   TableLayout,
 } from "../sourceFile";
-import { parseHeader } from "./csvHeader";
+import { parseHeader, parsePartialHeader } from "./csvHeader";
 import { isFilledCell, parseCsvRows } from "./csvRows";
 
 const MAX_HEADER_INDEX = 20;
@@ -62,11 +62,14 @@ export function parseCsvTable(text: string): CsvTable {
   const allRows = parseCsvRows(text);
   if (allRows.length === 0) throw new ImportError("empty");
 
-  for (const [index, firstRow] of allRows
-    .slice(0, MAX_HEADER_INDEX)
-    .entries()) {
-    const columns = parseHeader(firstRow);
-    if (!columns) continue;
+  const leadingRows = allRows.slice(0, MAX_HEADER_INDEX);
+  const firstRow =
+    leadingRows.find(parseHeader) ??
+    leadingRows.find((row) => row.filter(isFilledCell).length > 1);
+  const columns =
+    firstRow && (parseHeader(firstRow) ?? parsePartialHeader(firstRow));
+  if (columns) {
+    const index = allRows.indexOf(firstRow);
     const skipped = allRows
       .slice(0, index)
       .map((row) => row.filter(isFilledCell))

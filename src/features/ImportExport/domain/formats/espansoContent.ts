@@ -44,8 +44,9 @@ interface FileScope {
 function indexDefinitions(items: unknown[]): Definitions {
   return new Map(
     items
-      .filter((item) => isMapping(item) && item.type !== "global")
       .filter(isMapping)
+      // This type only sets the evaluation order of a global variable.
+      .filter(({ type }) => type !== "global")
       .map((definition) => [getString(definition.name), definition]),
   );
 }

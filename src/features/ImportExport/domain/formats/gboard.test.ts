@@ -11,6 +11,11 @@ it.each([
     "a\tx\ten\na\tx\tes",
     { "::a": ["x"] },
   ],
+  [
+    "reads rows that a spreadsheet saved again",
+    '"a";"x";"en"',
+    { "::a": ["x"] },
+  ],
   ["keeps quotes", 'a\t"x" y\ten', { "::a": ['"x" y'] }],
   [
     "reads a shortcut that starts with #",

@@ -3,6 +3,7 @@ import { Unzip, UnzipInflate } from "fflate";
 import { ImportError } from "../importError";
 import { createLimitCounter } from "../limits";
 import { createTextContent, type SourceFile } from "../sourceFile";
+import { isFilledCell, parseCsvRows } from "./csvRows";
 import { convertRows } from "./csvTable";
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
@@ -11,6 +12,7 @@ const DICTIONARY_PATH = /(?:^|[/\\])dictionary\.txt$/i;
 const CHUNK_SIZE_BYTES = 4096;
 // A shortcut may itself start with `#`, as in `#1`.
 const COMMENT_LINE = /^#(?: |[^\t]*$)/;
+const UNQUOTED_ROW = /^(?!"[^\t]*"\t")[^\t]*\t/;
 const COLUMNS = {
   keyword: 0,
   text: 1,
@@ -71,12 +73,19 @@ export function extractDictionary(archive: Uint8Array): Uint8Array {
   return concatenateChunks(chunks);
 }
 
-/** Cells are never quoted, so a quote is part of its word. */
-export function readGboard(text: string): SourceFile {
-  const rows = text
+function parseRows(text: string): string[][] {
+  const lines = text
     .split("\n")
-    .filter((line) => line.trim() !== "" && !COMMENT_LINE.test(line))
-    .map((line) => line.split("\t", 2));
+    .map((line) => (COMMENT_LINE.test(line) ? "" : line));
+  // Gboard quotes nothing, so a quote is part of its word. A spreadsheet that
+  // saves the file again may add quotes or change the delimiter.
+  return lines.some((line) => UNQUOTED_ROW.test(line))
+    ? lines.filter(isFilledCell).map((line) => line.split("\t"))
+    : parseCsvRows(lines.join("\n"));
+}
+
+export function readGboard(text: string): SourceFile {
+  const rows = parseRows(text).map((row) => row.slice(0, 2));
   // Rows that differ only in their language are one.
   const distinctRows = new Map(rows.map((row) => [row.join("\t"), row]));
   return {

@@ -9,6 +9,8 @@ it.each([
   ["semicolons and no header", "a;x, y\nb;z"],
   ["tabs", "Trigger\tContent\na\tx, y\nb\tz"],
   ["a space after each comma", 'keyword, text\na, "x, y"\nb, z'],
+  ["a space after only some commas", 'keyword, text\na,"x, y"\nb, z'],
+  ["an unknown name for the text", "Shortcut;Reply;Category\na;x, y;\nb;z;"],
   ["a sep line", "sep=|\na|x, y\nb|z"],
   ["another order and case", ' TEXT ,notes,Shortcut\n"x, y",,a\nz,,b'],
   ["a title and empty rows", "Replies, 2027;\n;\nkeyword;text\na;x, y\n;\nb;z"],

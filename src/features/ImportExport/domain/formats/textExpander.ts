@@ -128,14 +128,14 @@ export function isTextExpanderTable(
   text: string,
 ): boolean {
   if (layout.columns.hasHeader) return false;
-  if (rows.some((row) => row.slice(COLUMN_COUNT).some(isFilledCell)))
-    return false;
+  if (DISTINCTIVE_MACRO.test(text)) return true;
   const unquotedLines = text
     .replace(/"[^"]*"/g, "")
     .split("\n")
     .filter((line) => /[^,;\s]/.test(line));
   return (
-    unquotedLines.length <= leadingRowCount || DISTINCTIVE_MACRO.test(text)
+    unquotedLines.length <= leadingRowCount &&
+    !rows.some((row) => row.slice(COLUMN_COUNT).some(isFilledCell))
   );
 }
 
@@ -144,7 +144,8 @@ export function readTextExpander(
   fileName: string,
 ): SourceFile {
   const category = fileName.replace(/\.[a-z]{3,4}$/i, "").trim();
-  const snippets = convertRows(rows, COLUMNS, COLUMN_COUNT, (text) =>
+  const columnCount = Math.max(COLUMN_COUNT, layout.firstRow.length);
+  const snippets = convertRows(rows, COLUMNS, columnCount, (text) =>
     convertContent(() => parseContent(text)),
   );
   return {

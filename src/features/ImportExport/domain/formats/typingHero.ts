@@ -1,7 +1,7 @@
 import type { Segment } from "@/features/Templates/domain/segments";
 
 import { convertContent, SkipError, type SourceFile } from "../sourceFile";
-import { findColumn } from "./csvHeader";
+import { findColumn, TYPING_HERO_COLUMN_NAME } from "./csvHeader";
 import { convertRows, type CsvTable, getCell } from "./csvTable";
 import { createDate, mergeDateSegments, parseMacros } from "./macros";
 
@@ -17,7 +17,7 @@ function convertMacro([, name = ""]: RegExpExecArray): Segment[] {
 export function isTypingHeroTable({ layout }: CsvTable): boolean {
   return (
     layout.columns.hasHeader &&
-    findColumn(layout.firstRow, ["replace after typing space"]) !== null
+    findColumn(layout.firstRow, [TYPING_HERO_COLUMN_NAME]) !== null
   );
 }
 
