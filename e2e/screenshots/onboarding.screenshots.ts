@@ -1,5 +1,8 @@
 import { openFreshInstall, test } from "../support/fixtures";
-import { setSystemStatus } from "../support/systemAccess";
+import {
+  returnFromSystemSettings,
+  setSystemStatus,
+} from "../support/systemAccess";
 import { captureScreen, pressControl } from "./capture";
 
 test("onboarding", async ({ page }) => {
@@ -11,6 +14,7 @@ test("onboarding", async ({ page }) => {
   await pressControl(page, "button", "onboarding:accessibility.action");
   await captureScreen(page, "onboarding-3-disclosure");
   await pressControl(page, "button", "permissions:disclosure.agree");
+  await returnFromSystemSettings(page);
   await captureScreen(page, "onboarding-4-accessibility-still-off");
   await setSystemStatus(page, {
     accessibilityEnabled: true,

@@ -7,8 +7,15 @@ export async function setSystemStatus(page, changes) {
   );
 }
 
-export function getOpenedSystemPage(page) {
-  return page.evaluate(
-    () => window.longhand.platform.systemAccess.store.getState().openedPage,
-  );
+export async function returnFromSystemSettings(page) {
+  await page.getByRole("button", { name: "Return to Longhand" }).click();
+}
+
+/** Turns on the switch `name` in the simulated system `pageName`, then returns to the app. */
+export async function turnOnSystemSwitch(page, pageName, name) {
+  await page
+    .getByRole("dialog", { name: `Android settings: ${pageName}` })
+    .getByRole("switch", { name })
+    .click();
+  await returnFromSystemSettings(page);
 }

@@ -5,8 +5,7 @@ export const settingsTranslations = defineTranslations({
     plan: {
       free: "Free plan",
       freeUsage: "{{triggerCount}} of {{limit}} triggers used",
-      overLimitUsage:
-        "Your {{triggerCount, number}} triggers still work. Adding more needs Premium.",
+      overLimitUsage: "Your {{triggerCount, number}} triggers still work",
       upgrade: "Go Premium",
       premium: "Longhand Premium",
       premiumUsage_one: "{{count}} trigger · No limits, no ads",
@@ -37,15 +36,15 @@ export const settingsTranslations = defineTranslations({
     },
     pause: {
       title: "Pause expansion",
-      description: "Nothing is read or expanded in other apps",
+      description: "Stops it in all your other apps",
     },
     undo: {
       title: "Undo with Backspace",
-      description: "Right after an expansion, it brings the keyword back",
+      description: "Brings the keyword back",
     },
     helper: {
       title: "Open the helper",
-      description: "Expand and copy, for apps that block expansion",
+      description: "For apps that block expansion",
     },
     categories: "Categories",
     variables: "Variables",
@@ -73,7 +72,7 @@ export const settingsTranslations = defineTranslations({
         whitespace: "A prefix can't contain spaces",
         tooLong: "Use at most {{maxLength}} characters",
       },
-      suggestions: "Popular choices",
+      suggestions: "Easy to type",
       letterWarning:
         "Keywords expand in the middle of a word too. With only letters or digits in the prefix, that can happen by accident.",
       preview: "Preview",
@@ -118,8 +117,7 @@ export const settingsTranslations = defineTranslations({
     plan: {
       free: "Plan gratuito",
       freeUsage: "{{triggerCount}} de {{limit}} atajos usados",
-      overLimitUsage:
-        "Tus {{triggerCount, number}} atajos siguen funcionando. Para añadir más necesitas Premium.",
+      overLimitUsage: "Tus {{triggerCount, number}} atajos siguen funcionando",
       upgrade: "Ver Premium",
       premium: "Longhand Premium",
       premiumUsage_one: "{{count}} atajo · Sin límites ni anuncios",
@@ -150,15 +148,15 @@ export const settingsTranslations = defineTranslations({
     },
     pause: {
       title: "Pausar la expansión",
-      description: "No se lee ni se expande nada en otras apps",
+      description: "La detiene en tus otras apps",
     },
     undo: {
       title: "Deshacer con Retroceso",
-      description: "Justo después de expandir, recupera la palabra clave",
+      description: "Recupera la palabra clave",
     },
     helper: {
       title: "Abrir el ayudante",
-      description: "Expande y copia, para apps que bloquean la expansión",
+      description: "Para apps que no dejan expandir",
     },
     categories: "Categorías",
     variables: "Variables",
@@ -186,7 +184,7 @@ export const settingsTranslations = defineTranslations({
         whitespace: "El prefijo no puede tener espacios",
         tooLong: "Usa {{maxLength}} caracteres como máximo",
       },
-      suggestions: "Los más usados",
+      suggestions: "Fáciles de escribir",
       letterWarning:
         "Los atajos también se expanden en mitad de una palabra. Si el prefijo solo tiene letras o números, puede pasar sin querer.",
       preview: "Vista previa",

@@ -11,12 +11,13 @@ import { countCharacters } from "@/common/utils/text";
 import { DEFAULT_PREFIX } from "@/features/Triggers/domain/libraryState";
 
 import {
+  EXAMPLE_STEM,
   isAlphanumeric,
   MAX_PREFIX_LENGTH,
   validatePrefix,
 } from "../domain/prefix";
 
-const SUGGESTED_PREFIXES = [DEFAULT_PREFIX, ";;", "..", ",,", "!!"];
+const SUGGESTED_PREFIXES = [DEFAULT_PREFIX, ";;", "..", "!!"];
 
 interface PrefixFieldProps {
   prefix: string;
@@ -45,7 +46,7 @@ export function PrefixField({ prefix, onChange }: PrefixFieldProps): ReactNode {
           {SUGGESTED_PREFIXES.map((suggestion) => (
             <Chip
               key={suggestion}
-              label={suggestion}
+              label={suggestion + EXAMPLE_STEM}
               selected={suggestion === prefix}
               onPress={() => onChange(suggestion)}
             />

@@ -9,10 +9,10 @@ import { SPACING } from "@/common/theme/metrics";
 import type { LibraryState } from "@/features/Triggers/domain/libraryState";
 
 import { replacePrefix } from "../domain/planPrefixChange";
+import { EXAMPLE_STEM } from "../domain/prefix";
 import { PreviewList } from "./PreviewList";
 
 const MAX_ROW_COUNT = 6;
-const EXAMPLE_STEM = "sig";
 
 interface PrefixPreviewProps {
   library: LibraryState;

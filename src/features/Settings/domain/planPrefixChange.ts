@@ -82,18 +82,16 @@ function convertReference(
   nextState: LibraryState,
   reference: string,
 ): string | null {
-  const targetId = findReferencedTrigger(state, reference)?.id;
-  const stem = removePrefix(reference, state.prefix) ?? reference;
-  // A stem that itself starts with either prefix is ambiguous on its own.
-  const candidates = [
-    stem,
-    nextState.prefix + stem,
-    nextState.prefix + reference,
-  ];
-  const isEquivalent = (candidate: string): boolean =>
-    isValidReference(candidate) &&
-    findReferencedTrigger(nextState, candidate)?.id === targetId;
-  return candidates.find(isEquivalent) ?? null;
+  const target = findReferencedTrigger(state, reference);
+  let candidate =
+    removePrefix(target?.keyword ?? reference, state.prefix) || reference;
+  while (isValidReference(candidate)) {
+    if (findReferencedTrigger(nextState, candidate)?.id === target?.id)
+      return candidate;
+    // `candidate` names another trigger under the new prefix.
+    candidate = nextState.prefix + candidate;
+  }
+  return null;
 }
 
 /** Rewrites every keyword and reference for a valid `prefix`, or lists the conflicts. */

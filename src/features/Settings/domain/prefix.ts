@@ -1,6 +1,7 @@
 import { countCharacters } from "@/common/utils/text";
 
 export const MAX_PREFIX_LENGTH = 3;
+export const EXAMPLE_STEM = "sig";
 
 export type PrefixError = "empty" | "whitespace" | "tooLong";
 
