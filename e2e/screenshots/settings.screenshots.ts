@@ -76,7 +76,10 @@ for (const state of ["loading", "failed", "empty"]) {
   test(`excluded apps, ${state}`, async ({ page }) => {
     await openApp(page);
     await page.evaluate((state) => {
-      window.longhand.platform.systemAccess.listLaunchableApps = {
+      const { crashReporter, systemAccess } = window.longhand.platform;
+      // The preview logs reported errors, and this one is expected.
+      crashReporter.reportError = () => undefined;
+      systemAccess.listLaunchableApps = {
         loading: () => new Promise(() => undefined),
         failed: () => Promise.reject(new Error("listLaunchableApps failed")),
         empty: () => Promise.resolve([]),

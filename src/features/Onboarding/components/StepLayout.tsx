@@ -66,7 +66,12 @@ export function StepLayout({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.sm },
-  picture: { flexGrow: 1, maxHeight: 260, justifyContent: "center" },
+  picture: {
+    flexGrow: 1,
+    maxHeight: 260,
+    justifyContent: "center",
+    paddingTop: SPACING.sm,
+  },
   emphasis: { fontWeight: "500" },
   compactHeadline: { fontSize: 28, lineHeight: 34 },
   // The height of two buttons keeps the primary one in place on every step.
