@@ -81,8 +81,8 @@ test("the vertical layout stacks the suggestions", async ({ page }) => {
   await typeInHost(page, "::");
   const getBounds = (name) =>
     getHost(page).getByRole("button", { name }).boundingBox();
-  const first = await getBounds("::bye");
-  const second = await getBounds("::sig");
+  const first = await getBounds(/^::bye/);
+  const second = await getBounds(/^::sig/);
   expect(second.y).toBeGreaterThanOrEqual(first.y + first.height);
 });
 
