@@ -20,6 +20,14 @@ const RANK_GETTERS: Record<TriggerSort, (trigger: Trigger) => number> = {
   manual: ({ sortIndex }) => sortIndex,
 };
 
+/** Sorts an accented keyword directly after the same keyword without accents. */
+function getSortName({ normalizedKeyword }: Trigger): string {
+  const unaccentedKeyword = normalizeSearchText(normalizedKeyword);
+  return unaccentedKeyword === normalizedKeyword
+    ? normalizedKeyword
+    : `${unaccentedKeyword} ${normalizedKeyword}`;
+}
+
 function compareItems(first: SortItem, second: SortItem): number {
   return first.rank - second.rank || (first.name < second.name ? -1 : 1);
 }
@@ -60,8 +68,7 @@ export function createSortedTriggersSelector(
       .filter((trigger) => previousTriggers.get(trigger.id) !== trigger)
       .map((trigger) => ({
         rank: getRank(trigger),
-        // The suffix orders keywords that differ only by an accent.
-        name: `${normalizeSearchText(trigger.keyword)} ${trigger.keyword}`,
+        name: getSortName(trigger),
         trigger,
       }));
     previousTriggers = triggers;

@@ -15,6 +15,7 @@ import { TemplateText } from "@/features/Templates/components/TemplateText";
 import type { Trigger } from "../../domain/models";
 import { getTriggerIcon, getTriggerSummary } from "../../domain/summaries";
 import { usesPremiumFeatures } from "../../domain/usesPremiumFeatures";
+import { useLibrary } from "../../services/useLibrary";
 import { CONTENT_ICONS } from "../contentIcons";
 
 const SUMMARY_TEXT_PROPS = {
@@ -113,6 +114,9 @@ function TriggerDetails({
   const { t } = useTranslation(["triggers", "triggerList"]);
   const styles = useStyles();
   const isPremium = useIsPremium();
+  const needsPremium = useLibrary(
+    (state) => !isPremium && usesPremiumFeatures(state, trigger),
+  );
   const { entries } = trigger;
   // The last use of a sole entry also deletes its trigger.
   const remainingUses = Math.min(
@@ -130,7 +134,7 @@ function TriggerDetails({
           label={t("usesLeft", { count: remainingUses })}
         />
       )}
-      {!isPremium && usesPremiumFeatures(trigger) && (
+      {needsPremium && (
         <Badge
           tone="warning"
           icon="lock"
