@@ -53,7 +53,8 @@ export function BackupList({
             description={t("list.failureMessage")}
           />
           <Button
-            variant="tonal"
+            variant="text"
+            icon="refresh"
             label={t("common:retry")}
             onPress={reloadList}
           />
@@ -100,7 +101,7 @@ export function BackupList({
           />
           <Row
             destructive
-            icon="delete-outline"
+            icon="trash-can-outline"
             title={t("common:delete")}
             trailing={null}
             onPress={() => {

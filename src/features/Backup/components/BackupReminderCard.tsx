@@ -42,7 +42,6 @@ export function BackupReminderCard(): ReactNode {
           onPress={() => feedback.runAction(backup.reminder.dismissReminder)}
         />
         <Button
-          variant="tonal"
           label={t("reminder.action")}
           onPress={() => navigation.navigate("Backup")}
         />

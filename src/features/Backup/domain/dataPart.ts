@@ -18,7 +18,7 @@ export function encodeDataPart(content: ArchiveData | Envelope): Uint8Array {
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(bytes));
+    return JSON.parse(new TextDecoder("utf-8", { fatal: true }).decode(bytes));
   } catch {
     // A SyntaxError quotes the content, so it is not kept as the cause.
     throw new BackupError("damaged", "data.json is not JSON");

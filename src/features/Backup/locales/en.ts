@@ -53,9 +53,7 @@ export const en = {
     missingFiles_other:
       "{{count}} files were missing when this backup was made.",
     done: "Backup restored",
-    partialTitle: "Restored, with one problem",
-    partialMessage:
-      "Your triggers and files are back, but the last step failed. Restart Longhand and check your settings.",
+    partial: "Restored. Restart Longhand and check your settings.",
   },
   list: {
     section: "Your backups",
@@ -128,7 +126,8 @@ export const en = {
   },
   reminder: {
     title: "Time for a backup",
-    message: "Your changes have gone over {{days}} days without one.",
+    message:
+      "You have changes that are over {{days}} days old and not backed up.",
     action: "Back up",
     dismiss: "Not now",
   },

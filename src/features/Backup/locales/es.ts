@@ -55,9 +55,7 @@ export const es: typeof en = {
     missingFiles_other:
       "Faltaban {{count}} archivos cuando se creó esta copia.",
     done: "Copia restaurada",
-    partialTitle: "Restaurada, con un problema",
-    partialMessage:
-      "Tus atajos y archivos han vuelto, pero falló el último paso. Reinicia Longhand y revisa tus ajustes.",
+    partial: "Restaurada. Reinicia Longhand y revisa tus ajustes.",
   },
   list: {
     section: "Tus copias",

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollContent } from "@/common/components/ScrollContent";
 import { StackScreen } from "@/common/components/StackScreen";
 import type { ScreenProps } from "@/common/navigation/routes";
+import { useSetting } from "@/common/settings/useSetting";
 import { useIsPremium } from "@/features/Premium/services/useIsPremium";
 
 import { BackupContent } from "../components/BackupContent";
@@ -15,14 +16,15 @@ export function BackupScreen({
 }: ScreenProps<"Backup">): ReactNode {
   const { t } = useTranslation("backup");
   const isPremium = useIsPremium();
+  const onboardingCompleted = useSetting("onboardingCompleted");
   const isRestoreOnly = route.params?.intent === "restore";
   const [isRestored, setIsRestored] = useState(false);
 
   // A restore completes onboarding, and Tabs is a route only after that renders.
   useEffect(() => {
-    if (isRestoreOnly && isRestored)
+    if (isRestoreOnly && isRestored && onboardingCompleted)
       navigation.reset({ index: 0, routes: [{ name: "Tabs" }] });
-  }, [isRestoreOnly, isRestored, navigation]);
+  }, [isRestoreOnly, isRestored, onboardingCompleted, navigation]);
 
   return (
     <StackScreen title={t(isRestoreOnly ? "restoreTitle" : "title")}>

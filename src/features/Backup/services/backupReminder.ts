@@ -37,7 +37,7 @@ function isUsageUpdate(event: TriggersChangedEvent): boolean {
 export async function createBackupReminder(
   dependencies: BackupDependencies,
 ): Promise<BackupReminder> {
-  const { platform, settings, library, variables } = dependencies;
+  const { platform, settings, library, variables, quickNotes } = dependencies;
   const { clock, crashReporter, keyValueStorage } = platform;
   const reminder = createPersistedStore(
     keyValueStorage,
@@ -58,6 +58,7 @@ export async function createBackupReminder(
     if (!isUsageUpdate(event)) recordChange();
   });
   variables.store.subscribe(recordChange);
+  quickNotes.store.subscribe(recordChange);
 
   return {
     store: reminder.store,

@@ -95,13 +95,9 @@ export function useBackupActions(options: BackupActionOptions): BackupActions {
 
   const restoreBackup = async (source: RestoreSource): Promise<void> => {
     const result = await backup.restoreBackup(source, options.confirmRestore);
-    if (!result.isFullyApplied) {
-      return setAlert({
-        title: t("restore.partialTitle"),
-        message: t("restore.partialMessage"),
-      });
-    }
-    feedback.showMessage(t("restore.done"));
+    feedback.showMessage(
+      t(result.isFullyApplied ? "restore.done" : "restore.partial"),
+    );
     options.onRestored();
   };
 
