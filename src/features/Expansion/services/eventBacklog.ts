@@ -22,12 +22,15 @@ export function createEventBacklog(): EventBacklog {
   };
 }
 
-/** Removes and returns the oldest event, if it belongs to `fieldId`. */
-export function takeEvent(
+/** Yields the leading events of `fieldId`, removing each one as it does. */
+export function* takeEvents(
   { events }: EventBacklog,
   fieldId: number,
-): TextChangedEvent | undefined {
-  return events[0]?.fieldId === fieldId ? events.shift() : undefined;
+): Generator<TextChangedEvent> {
+  for (let event = events[0]; event?.fieldId === fieldId; event = events[0]) {
+    events.shift();
+    yield event;
+  }
 }
 
 /** Resolves to true on the next event, or to false once `timeout` resolves. */

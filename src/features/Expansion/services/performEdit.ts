@@ -11,7 +11,7 @@ import {
 } from "../domain/edit";
 import { planRepair } from "../domain/repair";
 import { computeTextChange } from "../domain/textChange";
-import { recordUserChange, takeEvent } from "./eventBacklog";
+import { recordUserChange, takeEvents } from "./eventBacklog";
 import { type EditContext, verifyEdit } from "./verifyEdit";
 
 const EDIT_METHODS: readonly EditMethod[] = ["inputConnection", "setText"];
@@ -54,11 +54,7 @@ async function readCurrentText(
     snapshot = await editor.readField(fieldId);
   }
   // The snapshot includes every change reported so far.
-  for (
-    let event = takeEvent(backlog, fieldId);
-    event;
-    event = takeEvent(backlog, fieldId)
-  )
+  for (const event of takeEvents(backlog, fieldId))
     recordUserChange(backlog, computeTextChange(event, text));
   return snapshot.text;
 }

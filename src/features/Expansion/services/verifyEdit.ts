@@ -11,7 +11,7 @@ import { computeTextChange } from "../domain/textChange";
 import {
   type EventBacklog,
   recordUserChange,
-  takeEvent,
+  takeEvents,
   waitForEvent,
 } from "./eventBacklog";
 
@@ -56,11 +56,7 @@ export async function verifyEdit(
   };
 
   const findResultInBacklog = (): Verification | null => {
-    for (
-      let event = takeEvent(backlog, fieldId);
-      event;
-      event = takeEvent(backlog, fieldId)
-    ) {
+    for (const event of takeEvents(backlog, fieldId)) {
       const change = computeTextChange(event, edit.resultText);
       const silentResult = findResult(change.beforeText);
       // With no echo, the result first appears as the start of a user's change.
