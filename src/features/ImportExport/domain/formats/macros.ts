@@ -13,6 +13,7 @@ const SECONDS_PER_UNIT: [OffsetUnit, number][] = [
   ["h", 3_600],
   ["m", 60],
 ];
+const MAX_MERGED_PATTERN_LENGTH = 64;
 const DATE_SEPARATOR = /^[ ,./:-]{0,3}$/;
 const TIME_PATTERN = /^[Hhmsap ,.:-]+$/;
 
@@ -82,6 +83,7 @@ function joinDates(
   second: DateSegment,
 ): DateSegment | null {
   if (!isDate(first) || !first.pattern || !second.pattern) return null;
+  if (first.pattern.length > MAX_MERGED_PATTERN_LENGTH) return null;
   const hasSameOffset =
     first.offset?.amount === second.offset?.amount &&
     first.offset?.unit === second.offset?.unit;
