@@ -26,7 +26,7 @@ function receiveLaunchShare(eventName, value) {
   );
   const listener = jest.fn();
   createAndroidShareReceiver().onContentShared(listener);
-  return listener.mock.calls[0][0];
+  return listener.mock.calls[0]?.[0];
 }
 
 it("delivers shared text", () => {
@@ -55,10 +55,22 @@ it("delivers the content URI of a file that the library did not copy", () => {
   ).toBe("content://documents/1");
 });
 
+it("delivers the content URI of a cloud document, whose path is not a file", () => {
+  const files = [buildFile("/document/acc=1;doc=7")];
+  expect(receiveLaunchShare("onChange", { files }).files[0].uri).toBe(
+    "content://documents/1",
+  );
+});
+
+it("does not report a failed copy as a share of its own", () => {
+  const message = "cannot retreive absoluteFilePath for content://documents/1";
+  expect(receiveLaunchShare("onError", message)).toBeUndefined();
+});
+
 it("refuses a path into the app's own storage", () => {
-  const files = [
-    buildFile("/data/user/0/app.longhand/cache/../files/SQLite/longhand.db"),
-  ];
+  const filePath =
+    "/data/user/0/app.longhand/cache/../files/SQLite/longhand.db";
+  const files = [{ ...buildFile(filePath), contentUri: `file://${filePath}` }];
   expect(receiveLaunchShare("onChange", { files })).toEqual({
     kind: "unreadable",
   });

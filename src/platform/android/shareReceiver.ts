@@ -1,33 +1,42 @@
 import { Paths } from "expo-file-system";
-import {
-  parseShareIntent,
-  type ShareIntent,
-  ShareIntentModule,
-} from "expo-share-intent";
+import { ShareIntentModule } from "expo-share-intent";
 
 import { joinUri } from "../fileSystem";
 import type { SharedContent, ShareReceiver } from "../shareReceiver";
 
 const CACHED_COPY_PATH = /\/(expo-share-intent\/[\da-f-]{36}\/[^/]+)$/;
 
-/**
- * The library reports its cached copy as an unencoded path. A sender can also
- * name a `file://` path of this app, so no other path is accepted.
- */
-function getReadableUri(path: string): string | null {
-  if (path.startsWith("content://")) return path;
-  const relativePath = CACHED_COPY_PATH.exec(path)?.[1];
-  return relativePath && !relativePath.endsWith("/..")
-    ? joinUri(Paths.cache.uri, relativePath)
-    : null;
+interface NativeFile {
+  contentUri: string;
+  filePath: string | null;
+  fileName: string;
+  mimeType: string;
 }
 
-function getSharedContent({ files, text }: ShareIntent): SharedContent {
+/** The value of `onChange` on Android, which the library types as a string. */
+interface NativeShare {
+  files?: NativeFile[] | null;
+  text?: string | null;
+}
+
+/**
+ * `filePath` is the unencoded path of the library's cached copy, if it made one.
+ * Otherwise it is the path of the sender's URI, which can name a file of this
+ * app, so no other path is accepted.
+ */
+function getReadableUri({ contentUri, filePath }: NativeFile): string | null {
+  const relativePath = CACHED_COPY_PATH.exec(filePath ?? "")?.[1];
+  if (relativePath && !relativePath.endsWith("/.."))
+    return joinUri(Paths.cache.uri, relativePath);
+  return contentUri.startsWith("content://") ? contentUri : null;
+}
+
+function getSharedContent({ files, text }: NativeShare): SharedContent {
   if (!files?.length)
     return text ? { kind: "text", text } : { kind: "unreadable" };
-  const readableFiles = files.flatMap(({ path, fileName, mimeType }) => {
-    const uri = getReadableUri(path);
-    return uri ? [{ uri, name: fileName, mimeType }] : [];
+  const readableFiles = files.flatMap((file) => {
+    const uri = getReadableUri(file);
+    return uri ? [{ uri, name: file.fileName, mimeType: file.mimeType }] : [];
   });
   return readableFiles.length === files.length
     ? { kind: "files", files: readableFiles }
@@ -41,11 +50,13 @@ export function createAndroidShareReceiver(): ShareReceiver {
         throw new Error("ShareIntentModule is not linked");
       const subscriptions = [
         ShareIntentModule.addListener("onChange", ({ value }) =>
-          listener(getSharedContent(parseShareIntent(value, {}))),
+          listener(getSharedContent(value as NativeShare)),
         ),
-        ShareIntentModule.addListener("onError", () =>
-          listener({ kind: "unreadable" }),
-        ),
+        ShareIntentModule.addListener("onError", ({ value }) => {
+          // After a failed copy, `onChange` still delivers the content URI.
+          if (!value.includes("absoluteFilePath"))
+            listener({ kind: "unreadable" });
+        }),
       ];
       // Emits the share that launched the Activity, if there is one.
       ShareIntentModule.getShareIntent("");
