@@ -4,7 +4,6 @@ import { ShareIntentModule } from "expo-share-intent";
 import { createAndroidShareReceiver } from "./shareReceiver";
 
 jest.mock("expo-share-intent", () => ({
-  ...jest.requireActual("expo-share-intent"),
   ShareIntentModule: { addListener: jest.fn(), getShareIntent: jest.fn() },
 }));
 
@@ -16,11 +15,16 @@ const buildFile = (filePath) => ({
   mimeType: "application/pdf",
 });
 
-function receiveLaunchShare(eventName, value) {
-  const nativeListeners = {};
+const nativeListeners = {};
+
+beforeEach(() => {
+  ShareIntentModule.getShareIntent.mockReset();
   ShareIntentModule.addListener.mockImplementation(
     (name, nativeListener) => (nativeListeners[name] = nativeListener),
   );
+});
+
+function receiveLaunchShare(eventName, value) {
   ShareIntentModule.getShareIntent.mockImplementation(() =>
     nativeListeners[eventName]({ value }),
   );
@@ -80,4 +84,16 @@ it("reports a native error as unreadable", () => {
   expect(receiveLaunchShare("onError", "Cannot get resolver")).toEqual({
     kind: "unreadable",
   });
+});
+
+it("delivers a share that preceded the subscription, once", () => {
+  const receiver = createAndroidShareReceiver();
+  const listener = jest.fn();
+  nativeListeners.onChange({ value: { text: "Order shipped" } });
+  const unsubscribe = receiver.onContentShared(listener);
+  unsubscribe();
+  receiver.onContentShared(listener);
+  expect(listener.mock.calls).toEqual([
+    [{ kind: "text", text: "Order shipped" }],
+  ]);
 });

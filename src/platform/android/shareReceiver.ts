@@ -44,24 +44,34 @@ function getSharedContent({ files, text }: NativeShare): SharedContent {
 }
 
 export function createAndroidShareReceiver(): ShareReceiver {
+  // A restored Activity receives its share before any screen can subscribe.
+  const pendingContents: SharedContent[] = [];
+  let currentListener: ((content: SharedContent) => void) | null = null;
+  const deliverContent = (content: SharedContent): void => {
+    if (currentListener) currentListener(content);
+    else pendingContents.push(content);
+  };
+
+  ShareIntentModule?.addListener("onChange", ({ value }) =>
+    deliverContent(getSharedContent(value as NativeShare)),
+  );
+  ShareIntentModule?.addListener("onError", ({ value }) => {
+    // After a failed copy, `onChange` still delivers the content URI.
+    if (!value.includes("absoluteFilePath"))
+      deliverContent({ kind: "unreadable" });
+  });
+
   return {
     onContentShared: (listener) => {
       if (!ShareIntentModule)
         throw new Error("ShareIntentModule is not linked");
-      const subscriptions = [
-        ShareIntentModule.addListener("onChange", ({ value }) =>
-          listener(getSharedContent(value as NativeShare)),
-        ),
-        ShareIntentModule.addListener("onError", ({ value }) => {
-          // After a failed copy, `onChange` still delivers the content URI.
-          if (!value.includes("absoluteFilePath"))
-            listener({ kind: "unreadable" });
-        }),
-      ];
+      currentListener = listener;
+      for (const content of pendingContents.splice(0)) listener(content);
       // Emits the share that launched the Activity, if there is one.
       ShareIntentModule.getShareIntent("");
-      return () =>
-        subscriptions.forEach((subscription) => subscription.remove());
+      return () => {
+        if (currentListener === listener) currentListener = null;
+      };
     },
   };
 }
