@@ -131,6 +131,18 @@ describe("downloadFile", () => {
     ).toEqual({ status: 404, body: "" });
   });
 
+  test("rejects when signal aborts, even if the task never settles", async () => {
+    mockDownload(() => new Promise(() => undefined));
+    const controller = new AbortController();
+    const response = fileTransfer.downloadFile(
+      buildRequest({ signal: controller.signal }),
+      DESTINATION_URI,
+    );
+    controller.abort();
+
+    await expect(response).rejects.toThrow("aborted");
+  });
+
   test("rejects when the connection fails", async () => {
     mockDownload(() => {
       throw new Error("Unable to resolve host");

@@ -3,6 +3,14 @@ import { File } from "expo-file-system";
 import type { FileTransfer } from "../fileTransfer";
 import { requestText } from "./xmlHttpRequest";
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener("abort", () =>
+      reject(new Error("download was aborted")),
+    );
+  });
+}
+
 export function createAndroidFileTransfer(): FileTransfer {
   return {
     sendRequest: requestText,
@@ -23,12 +31,14 @@ export function createAndroidFileTransfer(): FileTransfer {
         idempotent: true,
       });
       try {
-        await File.createDownloadTask(url, destination, {
+        const task = File.createDownloadTask(url, destination, {
           headers,
           signal,
           onProgress: ({ bytesWritten, totalBytes }) =>
             onProgress(bytesWritten, totalBytes),
-        }).downloadAsync();
+        });
+        // The task never settles when it is canceled between two reads.
+        await Promise.race([task.downloadAsync(), rejectOnAbort(signal)]);
         return { status: 200, body: "" };
       } catch (error) {
         // expo-file-system reports a refusal only in the error's text.
