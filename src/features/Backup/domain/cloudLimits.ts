@@ -2,7 +2,7 @@ import { BackupError } from "./backupError";
 
 // The server's limits. Android reads a refusal only after it has sent the whole
 // body, so the app checks them first.
-export const MAX_CLOUD_FILE_COUNT = 2000;
+const MAX_CLOUD_FILE_COUNT = 2000;
 export const MAX_CLOUD_BACKUP_BYTES = 500 * 1024 * 1024;
 
 export function assertCloudLimits(fileCount: number, sizeBytes: number): void {
