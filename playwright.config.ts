@@ -5,7 +5,7 @@ import { defineConfig } from "@playwright/test";
 const appPort = process.env.E2E_APP_PORT ?? "8190";
 const apiPort = "8189";
 const appUrl = `http://127.0.0.1:${appPort}`;
-const apiUrl = `http://127.0.0.1:${apiPort}`;
+export const API_URL = `http://127.0.0.1:${apiPort}`;
 
 export default defineConfig({
   testDir: "e2e",
@@ -32,7 +32,7 @@ export default defineConfig({
       command: `tsx dev/tools/servePreview.ts ${appPort}`,
       cwd: __dirname,
       url: appUrl,
-      env: { EXPO_PUBLIC_API_URL: apiUrl },
+      env: { EXPO_PUBLIC_API_URL: API_URL },
       timeout: 900_000,
     },
   ],
