@@ -20,7 +20,8 @@ interface ModalFrameProps {
 /**
  * Centers `children` over a scrim, clear of the keyboard. It draws in a portal,
  * not in its own window, so that the lock screen covers it. `children` have no
- * navigation context.
+ * navigation context, and get their props one commit late: give a text field
+ * `defaultValue`, or Android reverts each keystroke to a stale `value`.
  */
 export function ModalFrame({
   label,

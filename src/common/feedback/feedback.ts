@@ -28,6 +28,7 @@ export interface Feedback {
   showMessage: (text: string, action?: Message["action"]) => void;
   hideMessage: () => void;
   requestConfirmation: (confirmation: Confirmation) => Promise<boolean>;
+  confirmDiscard: () => Promise<boolean>;
   /** Runs an event handler's work; reports a rejection and tells the user. */
   runAction: (action: () => Promise<unknown>) => void;
 }
@@ -47,20 +48,30 @@ export function createFeedback(
     store.setState({ message: { id: messageCount, text, action } });
   };
 
+  const requestConfirmation: Feedback["requestConfirmation"] = (confirmation) =>
+    new Promise((resolvePromise) => {
+      store.getState().confirmation?.resolve(false);
+      const resolve = (confirmed: boolean): void => {
+        store.setState({ confirmation: null });
+        resolvePromise(confirmed);
+      };
+      store.setState({ confirmation: { ...confirmation, resolve } });
+    });
+
   return {
     store,
     showMessage,
     hideMessage: () => {
       store.setState({ message: null });
     },
-    requestConfirmation: (confirmation) =>
-      new Promise((resolvePromise) => {
-        store.getState().confirmation?.resolve(false);
-        const resolve = (confirmed: boolean): void => {
-          store.setState({ confirmation: null });
-          resolvePromise(confirmed);
-        };
-        store.setState({ confirmation: { ...confirmation, resolve } });
+    requestConfirmation,
+    confirmDiscard: () =>
+      requestConfirmation({
+        title: translator.t("discard.title"),
+        message: translator.t("discard.message"),
+        confirmLabel: translator.t("discard.confirm"),
+        cancelLabel: translator.t("discard.cancel"),
+        destructive: true,
       }),
     runAction: (action) => {
       action().catch((error: unknown) => {

@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/common/services/useServices";
 
@@ -9,7 +8,6 @@ import { useServices } from "@/common/services/useServices";
  * that goes back without asking, for use after a save or a delete.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
-  const { t } = useTranslation();
   const { feedback } = useServices();
   const navigation = useNavigation();
   const isGuardDisabled = useRef(false);
@@ -17,14 +15,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     feedback.runAction(async () => {
       const canLeave =
-        isGuardDisabled.current ||
-        (await feedback.requestConfirmation({
-          title: t("discard.title"),
-          message: t("discard.message"),
-          confirmLabel: t("discard.confirm"),
-          cancelLabel: t("discard.cancel"),
-          destructive: true,
-        }));
+        isGuardDisabled.current || (await feedback.confirmDiscard());
       if (canLeave) navigation.dispatch(data.action);
     });
   });

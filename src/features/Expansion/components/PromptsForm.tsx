@@ -66,7 +66,7 @@ export function PromptsForm({
               key={label}
               ref={(input) => void inputs.current.set(index, input)}
               label={label}
-              value={values[index]}
+              defaultValue={values[index]}
               autoFocus={index === textFieldIndexes[0]}
               enterKeyHint={nextIndex === undefined ? "done" : "next"}
               submitBehavior="submit"

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/common/components/Chip";
+import { FormDialog } from "@/common/components/FormDialog";
 import { TextField } from "@/common/components/TextField";
 
 import {
@@ -12,7 +13,6 @@ import {
 } from "../domain/dateForm";
 import type { DateSegment } from "../domain/segments";
 import { ChipRow } from "./ChipRow";
-import { FormDialog } from "./FormDialog";
 import { TemplatePreview } from "./TemplatePreview";
 import type { TokenPickerProps } from "./tokenPickerProps";
 

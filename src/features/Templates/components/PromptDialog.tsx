@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/common/components/AppText";
 import { Chip } from "@/common/components/Chip";
+import { FormDialog } from "@/common/components/FormDialog";
 import { TextField } from "@/common/components/TextField";
 
 import {
@@ -12,7 +13,6 @@ import {
 } from "../domain/promptForm";
 import { formatToken } from "../domain/writeTemplate";
 import { ChipRow } from "./ChipRow";
-import { FormDialog } from "./FormDialog";
 import type { TokenPickerProps } from "./tokenPickerProps";
 
 const MODES = ["text", "choices"] as const;

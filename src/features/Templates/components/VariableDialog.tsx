@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormDialog } from "@/common/components/FormDialog";
 import { TextField, type TextFieldHandle } from "@/common/components/TextField";
 import { useServices } from "@/common/services/useServices";
 import { createId } from "@/common/utils/createId";
@@ -8,7 +9,6 @@ import { createId } from "@/common/utils/createId";
 import { MAX_TEXT_LENGTH } from "../domain/segments";
 import type { Variable, VariableError } from "../domain/variable";
 import type { VariablesService } from "../services/variablesService";
-import { FormDialog } from "./FormDialog";
 
 interface VariableDialogProps {
   /** The variable to edit; without it the dialog creates one. */

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
+import { FormDialog } from "@/common/components/FormDialog";
 import { TextField } from "@/common/components/TextField";
 import { useServices } from "@/common/services/useServices";
 import { createId } from "@/common/utils/createId";
@@ -50,20 +49,17 @@ export function CategoryNameDialog({
     });
 
   return (
-    <Dialog
+    <FormDialog
       title={t(category ? "category.rename" : "category.create")}
-      onDismiss={onClose}
-      actions={
-        <>
-          <Button variant="text" label={t("common:cancel")} onPress={onClose} />
-          <Button label={t("common:save")} onPress={saveCategory} />
-        </>
-      }
+      submitLabel={t("common:save")}
+      hasUnsavedChanges={name !== (category?.name ?? "")}
+      onSubmit={saveCategory}
+      onClose={onClose}
     >
       <TextField
         autoFocus
         label={t("category.name")}
-        value={name}
+        defaultValue={name}
         error={
           error
             ? t(`category.errors.${error}`, {
@@ -77,6 +73,6 @@ export function CategoryNameDialog({
         }}
         onSubmitEditing={saveCategory}
       />
-    </Dialog>
+    </FormDialog>
   );
 }

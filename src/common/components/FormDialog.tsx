@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
-import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
 import { useServices } from "@/common/services/useServices";
+
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
 
 interface FormDialogProps {
   title: string;
@@ -15,10 +16,6 @@ interface FormDialogProps {
   onSubmit: () => void;
   onDelete?: () => void;
   onClose: () => void;
-  /**
-   * Give text fields `defaultValue`. The portal delivers props one commit late,
-   * so Android would revert each keystroke to a stale `value` and move the caret.
-   */
   children: ReactNode;
 }
 
@@ -40,15 +37,7 @@ export function FormDialog({
 
   const dismissDialog = (): void =>
     feedback.runAction(async () => {
-      const canClose =
-        !hasUnsavedChanges ||
-        (await feedback.requestConfirmation({
-          title: t("discard.title"),
-          message: t("discard.message"),
-          confirmLabel: t("discard.confirm"),
-          cancelLabel: t("discard.cancel"),
-          destructive: true,
-        }));
+      const canClose = !hasUnsavedChanges || (await feedback.confirmDiscard());
       if (canClose) onClose();
     });
 
