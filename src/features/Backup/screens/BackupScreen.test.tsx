@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { settlePendingWork } from "../../../../dev/fakes/fakeClock";
 import {
   createCloudBackup,
   createEmptyDevice,
@@ -16,6 +17,7 @@ const getCode = ({ backup }) => backup.account.store.getState().recoveryCode;
 async function pressButton(name) {
   const buttons = await screen.findAllByRole("button", { name }, TIMEOUT);
   await userEvent.press(buttons.at(-1));
+  await act(settlePendingWork);
 }
 
 async function openBackupScreen(device) {
