@@ -1,4 +1,6 @@
 import { execFileSync } from "node:child_process";
+import { tmpdir } from "node:os";
+import path from "node:path";
 
 import { defineConfig } from "@playwright/test";
 
@@ -6,6 +8,12 @@ const appPort = process.env.E2E_APP_PORT ?? "8190";
 const apiPort = "8189";
 const appUrl = `http://127.0.0.1:${appPort}`;
 export const API_URL = `http://127.0.0.1:${apiPort}`;
+
+const databaseUrl = new URL(
+  process.env.TEST_DATABASE_URL ??
+    "postgresql://postgres:postgres@127.0.0.1:5432",
+);
+databaseUrl.pathname = "/longhand_e2e";
 
 export default defineConfig({
   testDir: "e2e",
@@ -28,6 +36,16 @@ export default defineConfig({
     },
   },
   webServer: [
+    {
+      command: "poetry -C server run python -m dev",
+      cwd: __dirname,
+      url: `${API_URL}/health`,
+      env: {
+        PORT: apiPort,
+        DATABASE_URL: databaseUrl.href,
+        ARCHIVE_DIRECTORY: path.join(tmpdir(), "longhand-e2e-archives"),
+      },
+    },
     {
       command: `tsx dev/tools/servePreview.ts ${appPort}`,
       cwd: __dirname,
