@@ -14,5 +14,6 @@ export default defineConfig({
     { name: "light", use: { viewport: PHONE } },
     { name: "dark", use: { viewport: PHONE, colorScheme: "dark" } },
     { name: "spanish", use: { viewport: SMALL_PHONE, locale: "es-ES" } },
+    { name: "large-text", use: { viewport: PHONE, isMobile: true } },
   ],
 });

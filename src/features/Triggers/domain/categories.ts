@@ -7,7 +7,7 @@ export const MAX_CATEGORY_NAME_LENGTH = 40;
 
 export type CategoryError = "empty" | "tooLong" | "taken";
 
-export function findCategoryByName(
+function findCategoryByName(
   state: LibraryState,
   name: string,
 ): Category | undefined {
