@@ -40,6 +40,7 @@ export default defineConfig({
       command: "poetry -C server run python -m dev",
       cwd: __dirname,
       url: `${API_URL}/health`,
+      reuseExistingServer: !process.env.CI,
       env: {
         PORT: apiPort,
         DATABASE_URL: databaseUrl.href,
