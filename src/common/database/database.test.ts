@@ -2,6 +2,7 @@ import { createNodeSqlConnection } from "../../../dev/node/nodeSqlConnection";
 import { readMigrationScripts } from "../../../dev/tools/readMigrationScripts";
 import { applyMigrations } from "./applyMigrations";
 import { openDatabase } from "./database";
+import { insertRows } from "./insertRows";
 import { MIGRATIONS } from "./migrations.generated";
 import { quickNotesTable } from "./schema";
 
@@ -34,6 +35,21 @@ describe("runTransaction", () => {
       buildNote("saved"),
     ]);
   });
+});
+
+it.each([
+  "007",
+  "null",
+  '{"a":1}',
+  "'); DROP TABLE quick_notes; --",
+  "a\u0000b\\u0041 👍",
+])("insertRows stores %j as text", async (text) => {
+  const database = await openDatabase(createNodeSqlConnection());
+  const notes = [{ ...buildNote("1"), text }];
+  await database.runTransaction((transaction) =>
+    insertRows(transaction, quickNotesTable, notes),
+  );
+  expect(await database.runTransaction(selectNotes)).toEqual(notes);
 });
 
 describe("applyMigrations", () => {

@@ -1,5 +1,5 @@
+import { insertRows } from "@/common/database/insertRows";
 import { quickNotesTable, variablesTable } from "@/common/database/schema";
-import { splitIntoBatches } from "@/common/database/splitIntoBatches";
 import { createId } from "@/common/utils/createId";
 import {
   buildEntryFilePath,
@@ -43,11 +43,9 @@ function replaceTables(
     async (state, transaction) => {
       operation.throwIfCanceled();
       await transaction.delete(variablesTable);
-      for (const batch of splitIntoBatches(data.variables))
-        await transaction.insert(variablesTable).values(batch);
+      await insertRows(transaction, variablesTable, data.variables);
       await transaction.delete(quickNotesTable);
-      for (const batch of splitIntoBatches(data.quickNotes))
-        await transaction.insert(quickNotesTable).values(batch);
+      await insertRows(transaction, quickNotesTable, data.quickNotes);
 
       const restoredIds = new Set(triggers.map(({ id }) => id));
       return {

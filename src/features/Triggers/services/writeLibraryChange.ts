@@ -1,6 +1,7 @@
 import { inArray } from "drizzle-orm";
 
 import type { Transaction } from "@/common/database/database";
+import { insertRows } from "@/common/database/insertRows";
 import {
   categoriesTable,
   entriesTable,
@@ -21,7 +22,7 @@ async function insertTriggers(
   transaction: Transaction,
   triggers: Trigger[],
 ): Promise<void> {
-  await transaction.insert(triggersTable).values(triggers);
+  await insertRows(transaction, triggersTable, triggers);
   const entryRows = triggers.flatMap((trigger) =>
     trigger.entries.map((entry, sortIndex) => ({
       ...entry,
@@ -29,9 +30,7 @@ async function insertTriggers(
       sortIndex,
     })),
   );
-  for (const batch of splitIntoBatches(entryRows)) {
-    await transaction.insert(entriesTable).values(batch);
-  }
+  await insertRows(transaction, entriesTable, entryRows);
 }
 
 export async function writeLibraryChange(
