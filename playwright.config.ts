@@ -17,7 +17,15 @@ databaseUrl.pathname = "/longhand_e2e";
 
 export default defineConfig({
   testDir: "e2e",
-  testMatch: "*.spec.ts",
+  projects: [
+    { name: "behavior", testMatch: "*.spec.ts" },
+    // Visiting every screen checks its accessible names and its console output.
+    {
+      name: "screens",
+      testMatch: "*.screenshots.ts",
+      use: { viewport: { width: 390, height: 844 } },
+    },
+  ],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,
