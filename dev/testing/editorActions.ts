@@ -1,7 +1,7 @@
 import type { Trigger } from "@/features/Triggers/domain/models";
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
-
+import { settlePendingWork } from "../fakes/fakeClock";
 import { addTriggers } from "./buildTrigger";
 import { createTestServices, type TestServices } from "./createTestServices";
 import { renderApp } from "./renderApp";
@@ -11,6 +11,20 @@ export async function pressControl(
   role: "button" | "radio" | "switch" = "button",
 ): Promise<void> {
   await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Leaves the app for `elapsedMs`, then returns to it. */
+export function resumeAppAfter(
+  { platform }: TestServices,
+  elapsedMs: number,
+): Promise<void> {
+  return act(async () => {
+    platform.device.foregroundChanges.emit(false);
+    await settlePendingWork();
+    await platform.clock.advanceTime(elapsedMs);
+    platform.device.foregroundChanges.emit(true);
+    await settlePendingWork();
+  });
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { findTriggerByKeyword } from "@/features/Triggers/domain/libraryState";
 
@@ -13,6 +14,7 @@ import {
   buildTrigger,
 } from "../../../../dev/testing/buildTrigger";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
+import { resumeAppAfter } from "../../../../dev/testing/editorActions";
 import { renderApp } from "../../../../dev/testing/renderApp";
 
 const FILE_BYTES = new Uint8Array([37, 80, 68, 70]);
@@ -63,6 +65,12 @@ async function closePaywall() {
 
 function getEntries({ library }, keyword) {
   return findTriggerByKeyword(library.store.getState(), keyword)?.entries;
+}
+
+function readSavedFile(services, keyword) {
+  const [{ filePath }] = getEntries(services, keyword);
+  const fileUri = services.entryFiles.getFileUri(filePath);
+  return services.platform.fileSystem.readBytes(fileUri);
 }
 
 describe("a new trigger", () => {
@@ -132,10 +140,16 @@ describe("files", () => {
     await shareContent(services, { kind: "files", files: [file] });
     await fileSystem.deletePath(file.uri);
     await saveWithKeyword("::cv");
-    const [{ filePath }] = getEntries(services, "::cv");
-    expect(
-      await fileSystem.readBytes(services.entryFiles.getFileUri(filePath)),
-    ).toEqual(FILE_BYTES);
+    expect(await readSavedFile(services, "::cv")).toEqual(FILE_BYTES);
+  });
+
+  it("are kept while the share stays open for a day", async () => {
+    const services = await openApp();
+    const files = [await createFile(services, "cv.pdf")];
+    await shareContent(services, { kind: "files", files });
+    await resumeAppAfter(services, millisecondsInDay);
+    await saveWithKeyword("::cv");
+    expect(await readSavedFile(services, "::cv")).toEqual(FILE_BYTES);
   });
 
   it("become one entry each, except those left out", async () => {

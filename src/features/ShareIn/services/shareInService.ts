@@ -28,6 +28,9 @@ export function createShareInService({
   entryFiles,
 }: CoreServices & { entryFiles: EntryFiles }): ShareInService {
   const store: ShareInService["store"] = createStore(() => ({ shares: [] }));
+  entryFiles.registerDraft(() =>
+    store.getState().shares.flatMap(({ contents }) => contents?.entries ?? []),
+  );
 
   const storeFiles = async (files: ExternalFile[]): Promise<ShareContents> => {
     const entries: Entry[] = [];

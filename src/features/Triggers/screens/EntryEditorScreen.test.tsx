@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 
 import {
   addTriggers,
@@ -8,9 +9,10 @@ import {
   fillField,
   pressControl,
   renderTriggerEditor,
+  resumeAppAfter,
   submitTrigger,
 } from "../../../../dev/testing/editorActions";
-import { MAX_FILE_SIZE_BYTES } from "../domain/entryFile";
+import { ENTRIES_DIRECTORY, MAX_FILE_SIZE_BYTES } from "../domain/entryFile";
 
 async function renderNewEntry() {
   const services = await renderTriggerEditor([], { premium: true });
@@ -145,6 +147,36 @@ describe("a file", () => {
     expect(await submitEntries(services)).toMatchObject([
       { fileName: "new.pdf" },
     ]);
+  });
+
+  function getStoredSize({ platform, entryFiles }, { filePath }) {
+    return platform.fileSystem.getFileSize(entryFiles.getFileUri(filePath));
+  }
+
+  it("is kept while the Entry editor stays open for a day", async () => {
+    const services = await renderFileEntry("cv.pdf", "application/pdf");
+    await resumeAppAfter(services, millisecondsInDay);
+    const [entry] = await submitEntries(services);
+    expect(await getStoredSize(services, entry)).toBe(4);
+  });
+
+  it("is kept while the Trigger editor stays open for a day", async () => {
+    const services = await renderFileEntry("cv.pdf", "application/pdf");
+    await pressControl("Done");
+    await resumeAppAfter(services, millisecondsInDay);
+    const { entries } = await submitTrigger(services, "::new");
+    expect(await getStoredSize(services, entries[0])).toBe(4);
+  });
+
+  it("is deleted a day after its draft was discarded", async () => {
+    const services = await renderFileEntry("cv.pdf", "application/pdf");
+    await pressControl("Back");
+    await pressControl("Discard");
+    await resumeAppAfter(services, millisecondsInDay);
+    const entriesUri = services.entryFiles.getFileUri(ENTRIES_DIRECTORY);
+    expect(
+      await services.platform.fileSystem.listDirectory(entriesUri),
+    ).toEqual([]);
   });
 
   it("stays when its replacement is too large", async () => {

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { shallow } from "zustand/vanilla/shallow";
@@ -33,7 +33,7 @@ export function EntryEditorScreen({
   route,
 }: ScreenProps<"EntryEditor">): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
-  const { triggerDraft, feedback } = useServices();
+  const { triggerDraft, entryFiles, feedback } = useServices();
   const [session] = useState(triggerDraft.getState().session);
   if (!session) throw new Error("EntryEditor requires triggerDraft.session");
   const deleteEntry = useDeleteEntry(session);
@@ -52,6 +52,14 @@ export function EntryEditorScreen({
     setEditedFields((previousFields) => ({ ...previousFields, ...fields }));
   const closeEditor = useDiscardGuard(
     !shallow({ ...form, kind: uneditedForm.kind }, uneditedForm),
+  );
+  const { image, pdf, file } = form;
+  useEffect(
+    () =>
+      entryFiles.registerDraft(() =>
+        [image, pdf, file].flatMap((content) => content ?? []),
+      ),
+    [entryFiles, image, pdf, file],
   );
 
   const [showsErrors, setShowsErrors] = useState(false);
@@ -99,8 +107,8 @@ export function EntryEditorScreen({
             kind={form.kind}
             content={form[form.kind]}
             required={showsErrors}
-            onChange={(file) =>
-              updateForm({ kind: file.kind, [file.kind]: file })
+            onChange={(content) =>
+              updateForm({ kind: content.kind, [content.kind]: content })
             }
           />
         );

@@ -2,31 +2,38 @@ import type { CoreServices } from "@/common/services/coreServices";
 import { createId } from "@/common/utils/createId";
 import type { ExternalFile } from "@/platform/filePicker";
 import { joinUri } from "@/platform/fileSystem";
+import type { Unsubscribe } from "@/platform/subscription";
 
 import {
   buildEntryFilePath,
   getFileKind,
   MAX_FILE_SIZE_BYTES,
 } from "../domain/entryFile";
-import type { FileContent } from "../domain/models";
+import type { EntryContent, FileContent } from "../domain/models";
 
 export type FileError = "tooLarge" | "unreadable" | "storageFull";
 
 type StoreFileResult =
   { status: "stored"; content: FileContent } | { status: FileError };
 
+type ContentLister = () => readonly EntryContent[];
+
 export interface EntryFiles {
   getFileUri: (filePath: string) => string;
   /**
    * Copies `file` into the app's storage, and deletes the copy that a picker or
    * a share left in the cache. The stored file is cleaned up unless an entry
-   * comes to refer to it.
+   * or a registered draft refers to it.
    */
   storeFile: (file: ExternalFile) => Promise<StoreFileResult>;
+  /** Keeps the files of an unsaved draft, which can stay open for days. */
+  registerDraft: (listContents: ContentLister) => Unsubscribe;
+  listDraftContents: ContentLister;
 }
 
 export function createEntryFiles({ platform }: CoreServices): EntryFiles {
   const { fileSystem, crashReporter } = platform;
+  const draftListers = new Set<ContentLister>();
   const getFileUri = (filePath: string): string =>
     joinUri(fileSystem.storageDirectoryUri, filePath);
 
@@ -72,5 +79,13 @@ export function createEntryFiles({ platform }: CoreServices): EntryFiles {
       }
       return result;
     },
+    registerDraft: (listContents) => {
+      draftListers.add(listContents);
+      return () => {
+        draftListers.delete(listContents);
+      };
+    },
+    listDraftContents: () =>
+      [...draftListers].flatMap((listContents) => listContents()),
   };
 }

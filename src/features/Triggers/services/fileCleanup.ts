@@ -3,24 +3,30 @@ import { createTaskQueue } from "@/common/utils/taskQueue";
 import { joinUri } from "@/platform/fileSystem";
 
 import { ENTRIES_DIRECTORY, getDirectoryId } from "../domain/entryFile";
-import { isFileEntry, type Trigger } from "../domain/models";
+import { type EntryContent, isFileEntry, type Trigger } from "../domain/models";
+import type { EntryFiles } from "./entryFiles";
 import type { Library } from "./library";
 
 // The app that a file was shared to may still be reading it.
 const FILE_RETENTION_MS = 24 * 60 * 60 * 1000;
 const STORAGE_KEY = "unreferencedFiles";
 
-function listDirectoryIds(triggers: Iterable<Trigger>): string[] {
-  return Array.from(triggers).flatMap(({ entries }) =>
-    entries.filter(isFileEntry).map(({ filePath }) => getDirectoryId(filePath)),
-  );
+function listDirectoryIds(contents: readonly EntryContent[]): string[] {
+  return contents
+    .filter(isFileEntry)
+    .map(({ filePath }) => getDirectoryId(filePath));
 }
 
-/** Deletes each stored file 24 hours after the last entry stopped referring to it. */
+function listEntries(triggers: Iterable<Trigger>): EntryContent[] {
+  return Array.from(triggers).flatMap(({ entries }) => entries);
+}
+
+/** Deletes each stored file 24 hours after the last entry or draft referred to it. */
 export function startFileCleanup({
   platform,
   library,
-}: CoreServices & { library: Library }): void {
+  entryFiles,
+}: CoreServices & { library: Library; entryFiles: EntryFiles }): void {
   const { fileSystem, keyValueStorage, clock, crashReporter, appLifecycle } =
     platform;
   const entriesUri = joinUri(fileSystem.storageDirectoryUri, ENTRIES_DIRECTORY);
@@ -35,7 +41,10 @@ export function startFileCleanup({
       number
     >;
     const referencedIds = new Set(
-      listDirectoryIds(library.store.getState().triggers.values()),
+      listDirectoryIds([
+        ...listEntries(library.store.getState().triggers.values()),
+        ...entryFiles.listDraftContents(),
+      ]),
     );
     const currentTime = clock.getCurrentTime();
 
@@ -62,8 +71,8 @@ export function startFileCleanup({
   appLifecycle.onForegroundChanged(scheduleCleanup);
   library.onTriggersChanged(({ removedTriggers, addedTriggers }) => {
     if (
-      listDirectoryIds(removedTriggers).join() !==
-      listDirectoryIds(addedTriggers).join()
+      listDirectoryIds(listEntries(removedTriggers)).join() !==
+      listDirectoryIds(listEntries(addedTriggers)).join()
     )
       scheduleCleanup();
   });

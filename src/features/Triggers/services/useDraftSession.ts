@@ -14,7 +14,7 @@ import {
 export function useDraftSession(
   params: RootRoutes["TriggerEditor"],
 ): DraftSession {
-  const { library } = useServices();
+  const { library, entryFiles } = useServices();
   const [session] = useState(() => {
     const { triggers, prefix } = library.store.getState();
     const id = params?.triggerId ?? createId();
@@ -38,6 +38,11 @@ export function useDraftSession(
         if (stored) session.mergeStoredTrigger(stored);
       }),
     [library, session],
+  );
+  useEffect(
+    () =>
+      entryFiles.registerDraft(() => session.store.getState().draft.entries),
+    [entryFiles, session],
   );
   return session;
 }
