@@ -5,7 +5,8 @@ export const quickNotesTranslations = defineTranslations({
     hint: "Select text in any app and tap Add to QuickNote.",
     paste: "Paste",
     convert: "Convert to trigger",
-    deleted: "Note deleted",
+    deleted_one: "Note deleted",
+    deleted_other: "{{count}} notes deleted",
     showMore: "Show the whole note",
     showLess: "Show less",
     empty: {
@@ -19,6 +20,7 @@ export const quickNotesTranslations = defineTranslations({
     },
     pasteErrors: {
       empty: "Nothing to paste. Copy some text first.",
+      repeated: "This text is already your latest note.",
       tooLong:
         "A note holds up to {{maxLength, number}} characters. Copy a shorter part.",
     },
@@ -35,7 +37,8 @@ export const quickNotesTranslations = defineTranslations({
     hint: "Selecciona texto en cualquier app y toca Añadir a QuickNote.",
     paste: "Pegar",
     convert: "Convertir en atajo",
-    deleted: "Nota eliminada",
+    deleted_one: "Nota eliminada",
+    deleted_other: "{{count}} notas eliminadas",
     showMore: "Ver la nota entera",
     showLess: "Ver menos",
     empty: {
@@ -49,6 +52,7 @@ export const quickNotesTranslations = defineTranslations({
     },
     pasteErrors: {
       empty: "No hay nada que pegar. Copia un texto primero.",
+      repeated: "Este texto ya es tu última nota.",
       tooLong:
         "Una nota admite hasta {{maxLength, number}} caracteres. Copia una parte más corta.",
     },

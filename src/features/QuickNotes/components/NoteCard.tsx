@@ -21,12 +21,17 @@ const MAX_EXCERPT_LINE_COUNT = 6;
 interface NoteCardProps {
   note: QuickNote;
   currentTime: number;
+  onDelete: () => void;
 }
 
-export function NoteCard({ note, currentTime }: NoteCardProps): ReactNode {
+export function NoteCard({
+  note,
+  currentTime,
+  onDelete,
+}: NoteCardProps): ReactNode {
   const { t, i18n } = useTranslation(["quickNotes", "common"]);
   const navigation = useNavigation();
-  const { quickNotes, feedback, platform } = useServices();
+  const { feedback, platform } = useServices();
   const [isExpanded, setIsExpanded] = useState(false);
   const text = note.text.trim();
   const excerpt = truncateText(text, MAX_EXCERPT_LENGTH)
@@ -44,16 +49,6 @@ export function NoteCard({ note, currentTime }: NoteCardProps): ReactNode {
     feedback.runAction(async () => {
       await platform.clipboard.setText(note.text);
       feedback.showMessage(t("common:copied"));
-    });
-
-  const deleteNote = (): void =>
-    feedback.runAction(async () => {
-      await quickNotes.deleteNote(note.id);
-      platform.haptics.playEffect("delete");
-      feedback.showMessage(t("deleted"), {
-        label: t("common:undo"),
-        onPress: () => feedback.runAction(() => quickNotes.addNote(note)),
-      });
     });
 
   return (
@@ -88,7 +83,7 @@ export function NoteCard({ note, currentTime }: NoteCardProps): ReactNode {
         <IconButton
           icon="trash-can-outline"
           label={t("common:delete")}
-          onPress={deleteNote}
+          onPress={onDelete}
         />
       </View>
     </Card>

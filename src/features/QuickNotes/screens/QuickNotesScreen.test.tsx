@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
 
 import { parseTemplate } from "@/features/Templates/domain/parseTemplate";
 
@@ -7,11 +12,8 @@ import {
   buildTrigger,
 } from "../../../../dev/testing/buildTrigger";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openNotes({ text = "Order shipped", keywords = [] } = {}) {
   const services = await createTestServices();
@@ -37,6 +39,14 @@ describe("Paste", () => {
     await platform.clipboard.setText("Gate code 4471");
     await pressButton("Paste");
     expect(screen.getByText("Gate code 4471")).toBeOnTheScreen();
+  });
+
+  it("adds the same text once on a double tap", async () => {
+    const { platform } = await openNotes();
+    await platform.clipboard.setText("Gate code 4471");
+    await pressButton("Paste");
+    await pressButton("Paste");
+    expect(screen.getAllByText("Gate code 4471")).toHaveLength(1);
   });
 
   it.each([
@@ -69,6 +79,25 @@ describe("a note", () => {
     await pressButton("Delete");
     await pressButton("Undo");
     expect(screen.getByText("Order shipped")).toBeOnTheScreen();
+  });
+
+  it("returns on Undo with the note that was deleted after it", async () => {
+    const { quickNotes } = await openNotes();
+    await act(() => quickNotes.addNote({ id: "2", text: "Hi", createdAt: 1 }));
+    await userEvent.press(screen.getAllByLabelText("Delete")[0]);
+    await pressButton("Delete");
+    await pressButton("Undo");
+    expect(quickNotes.store.getState().notes).toHaveLength(2);
+  });
+
+  it("stays deleted once its message is gone", async () => {
+    const { quickNotes, feedback } = await openNotes();
+    await pressButton("Delete");
+    await act(() => feedback.hideMessage());
+    await act(() => quickNotes.addNote({ id: "2", text: "Hi", createdAt: 1 }));
+    await pressButton("Delete");
+    await pressButton("Undo");
+    expect(quickNotes.store.getState().notes).toMatchObject([{ text: "Hi" }]);
   });
 
   it("shows the end of a long text on request", async () => {

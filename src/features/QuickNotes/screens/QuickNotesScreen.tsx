@@ -17,19 +17,22 @@ import { NoteCard } from "../components/NoteCard";
 import { SelectionIllustration } from "../components/SelectionIllustration";
 import { useCurrentTime } from "../components/useCurrentTime";
 import { type QuickNote, validateNoteText } from "../domain/quickNote";
+import { useDeleteNote } from "../services/useDeleteNote";
 
 export function QuickNotesScreen(): ReactNode {
   const { t } = useTranslation(["quickNotes", "common"]);
   const { quickNotes, feedback, platform } = useServices();
   const notes = useStore(quickNotes.store, (state) => state.notes);
   const currentTime = useCurrentTime();
+  const deleteNote = useDeleteNote();
   const listRef = useRef<FlatList<QuickNote>>(null);
   const hasNotes = notes.length > 0;
 
   const pasteNote = (): void =>
     feedback.runAction(async () => {
       const text = await platform.clipboard.getText();
-      const error = validateNoteText(text);
+      const isRepeated = quickNotes.store.getState().notes[0]?.text === text;
+      const error = isRepeated ? "repeated" : validateNoteText(text);
       if (error) {
         feedback.showMessage(
           t(`pasteErrors.${error}`, { maxLength: MAX_TEXT_LENGTH }),
@@ -47,7 +50,11 @@ export function QuickNotesScreen(): ReactNode {
         ref={listRef}
         data={notes}
         renderItem={({ item }) => (
-          <NoteCard note={item} currentTime={currentTime} />
+          <NoteCard
+            note={item}
+            currentTime={currentTime}
+            onDelete={() => deleteNote(item)}
+          />
         )}
         ListHeaderComponent={
           hasNotes ? (
