@@ -12,7 +12,7 @@ import { formatToken } from "../domain/writeTemplate";
 import { ChipRow } from "./ChipRow";
 import { CustomDateDialog } from "./CustomDateDialog";
 import type { TokenPickerProps } from "./tokenPickerProps";
-import { useRenderContext } from "./useRenderContext";
+import { useRenderContext } from "../services/useRenderContext";
 
 const OFFSETS = {
   date: [

@@ -9,7 +9,7 @@ import { truncateText } from "@/common/utils/text";
 import { type RenderContext, renderSegment } from "../domain/renderTemplate";
 import type { FlatSegment } from "../domain/segments";
 import { TokenLabel } from "./TokenLabel";
-import { useRenderContext } from "./useRenderContext";
+import { useRenderContext } from "../services/useRenderContext";
 
 const MAX_PREVIEW_LENGTH = 2000;
 const CARET = "|";

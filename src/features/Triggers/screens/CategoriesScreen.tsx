@@ -13,7 +13,7 @@ import { useServices } from "@/common/services/useServices";
 
 import { CategoryNameDialog } from "../components/CategoryNameDialog";
 import { listStyles } from "../components/list/listStyles";
-import { MenuSheet } from "../components/list/MenuSheet";
+import { MenuSheet } from "../components/MenuSheet";
 import { planCategoryDeletion } from "../domain/categories";
 import type { LibraryState } from "../domain/libraryState";
 import type { Category } from "../domain/models";

@@ -19,7 +19,7 @@ import { FileField } from "../components/editor/FileField";
 import { KindSelector } from "../components/editor/KindSelector";
 import { LinkField } from "../components/editor/LinkField";
 import { TemplateField } from "../components/editor/TemplateField";
-import { useDeleteEntry } from "../components/editor/useDeleteEntry";
+import { useDeleteEntry } from "../services/useDeleteEntry";
 import { UsesSetting } from "../components/editor/UsesSetting";
 import {
   buildFormEntry,

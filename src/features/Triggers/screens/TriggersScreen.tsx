@@ -17,7 +17,7 @@ import { NoResults } from "../components/list/NoResults";
 import { SelectionBar } from "../components/list/SelectionBar";
 import { SortableTriggerList } from "../components/list/SortableTriggerList";
 import { TriggerListItem } from "../components/list/TriggerListItem";
-import { useTriggerActions } from "../components/list/useTriggerActions";
+import { useTriggerActions } from "../services/useTriggerActions";
 import { useTriggerQuery } from "../components/list/useTriggerQuery";
 import { useTriggerSelection } from "../components/list/useTriggerSelection";
 import { VirtualizedTriggerList } from "../components/list/VirtualizedTriggerList";

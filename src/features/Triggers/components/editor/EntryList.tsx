@@ -13,7 +13,7 @@ import type { Entry } from "../../domain/models";
 import type { DraftSession } from "../../services/triggerDraftStore";
 import { EntryMenu } from "./EntryMenu";
 import { EntryRow } from "./EntryRow";
-import { useDeleteEntry } from "./useDeleteEntry";
+import { useDeleteEntry } from "../../services/useDeleteEntry";
 
 // The grid is not virtualized, and an import can give a trigger many entries.
 const PAGE_SIZE = 30;

@@ -6,7 +6,7 @@ import { Notice } from "@/common/components/Notice";
 import { useServices } from "@/common/services/useServices";
 import { useIsPremium } from "@/features/Premium/services/useIsPremium";
 import { TemplatePreview } from "@/features/Templates/components/TemplatePreview";
-import { useRenderContext } from "@/features/Templates/components/useRenderContext";
+import { useRenderContext } from "@/features/Templates/services/useRenderContext";
 import { VariableDialog } from "@/features/Templates/components/VariableDialog";
 import { findTokens } from "@/features/Templates/domain/findTokens";
 import { flattenTemplate } from "@/features/Templates/domain/flattenTemplate";

@@ -9,7 +9,7 @@ import { OptionSheet } from "@/common/components/OptionSheet";
 import { useServices } from "@/common/services/useServices";
 import { useSetting } from "@/common/settings/useSetting";
 
-import { MenuSheet } from "./MenuSheet";
+import { MenuSheet } from "../MenuSheet";
 
 // Above this font scale the label of "Try it" would cut the screen's title.
 const MAX_LABELED_FONT_SCALE = 1.3;

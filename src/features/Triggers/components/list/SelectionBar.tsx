@@ -10,8 +10,8 @@ import { createStylesHook } from "@/common/theme/useTheme";
 
 import { useDeleteTriggers } from "../../services/useDeleteTriggers";
 import { CategoryPicker } from "../CategoryPicker";
-import { type MenuItem, MenuSheet } from "./MenuSheet";
-import { useTriggerActions } from "./useTriggerActions";
+import { type MenuItem, MenuSheet } from "../MenuSheet";
+import { useTriggerActions } from "../../services/useTriggerActions";
 import type { TriggerSelection } from "./useTriggerSelection";
 
 const MOVES = [

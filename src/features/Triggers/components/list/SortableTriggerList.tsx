@@ -11,7 +11,7 @@ import { MOTION_MS } from "@/common/theme/metrics";
 
 import type { Trigger } from "../../domain/models";
 import { CARD_GAP, listStyles } from "./listStyles";
-import { useTriggerActions } from "./useTriggerActions";
+import { useTriggerActions } from "../../services/useTriggerActions";
 
 // The sortable grid mounts every item, so a long list is shown a page at a time.
 const PAGE_SIZE = 40;

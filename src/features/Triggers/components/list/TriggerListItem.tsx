@@ -10,7 +10,7 @@ import { TOUCH_TARGET_SIZE } from "@/common/theme/metrics";
 import type { Trigger } from "../../domain/models";
 import { useLibrary } from "../../services/useLibrary";
 import { TriggerCard } from "./TriggerCard";
-import { useTriggerActions } from "./useTriggerActions";
+import { useTriggerActions } from "../../services/useTriggerActions";
 
 interface TriggerListItemProps {
   trigger: Trigger;

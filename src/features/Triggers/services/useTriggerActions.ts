@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/common/services/useServices";
 
-import { createDuplicateDraft } from "../../domain/createDuplicateDraft";
-import type { Trigger } from "../../domain/models";
-import { planTriggerMove } from "../../domain/planTriggerMove";
+import { createDuplicateDraft } from "../domain/createDuplicateDraft";
+import type { Trigger } from "../domain/models";
+import { planTriggerMove } from "../domain/planTriggerMove";
 import {
   planTriggersUpdate,
   type TriggerUpdate,
-} from "../../domain/planTriggersUpdate";
-import { saveTrigger } from "../../services/saveTrigger";
+} from "../domain/planTriggersUpdate";
+import { saveTrigger } from "./saveTrigger";
 
 interface TriggerActions {
   /** Opens the editor, or the Paywall at the free limit. */

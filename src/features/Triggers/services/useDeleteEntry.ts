@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/common/services/useServices";
 
-import type { DraftSession } from "../../services/triggerDraftStore";
+import type { DraftSession } from "./triggerDraftStore";
 
 /** Returns a function that asks, deletes, and resolves to whether it deleted. */
 export function useDeleteEntry(
