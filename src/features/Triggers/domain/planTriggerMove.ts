@@ -3,7 +3,7 @@ import { sortTriggers } from "./sortTriggers";
 
 /**
  * Moves a trigger by `offset` positions in the manual order, negative being up.
- * It stops at the ends, so an infinite `offset` moves it to the top or bottom.
+ * It stops at the ends.
  */
 export function planTriggerMove(
   state: LibraryState,

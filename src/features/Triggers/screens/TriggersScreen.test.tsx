@@ -50,6 +50,10 @@ async function pressControl(role, name) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
+function searchFor(query) {
+  return fireEvent.changeText(screen.getByLabelText("Search triggers"), query);
+}
+
 function selectTrigger(keyword) {
   return fireEvent(getCard(keyword), "longPress");
 }
@@ -91,10 +95,7 @@ describe("a card", () => {
 describe("search and filters", () => {
   it("searches the content without accents", async () => {
     await renderList();
-    await fireEvent.changeText(
-      screen.getByLabelText("Search triggers"),
-      "direccion",
-    );
+    await searchFor("direccion");
     expect(getListedKeywords()).toEqual(["::addr"]);
   });
 
@@ -111,10 +112,7 @@ describe("search and filters", () => {
   it("shows every trigger again from the no-results state", async () => {
     await renderList();
     await pressControl("radio", "Work");
-    await fireEvent.changeText(
-      screen.getByLabelText("Search triggers"),
-      "zebra",
-    );
+    await searchFor("zebra");
     await pressControl("button", "Show all triggers");
     expect(getListedKeywords()).toEqual(["::addr", "::sig", "::wifi"]);
   });
@@ -162,6 +160,16 @@ describe("sorting", () => {
     await waitFor(() =>
       expect(getListedKeywords()).toEqual(["::wifi", "::sig", "::addr"]),
     );
+  });
+
+  it("moves a search result to the top", async () => {
+    await renderList({ triggerSort: "manual" });
+    await searchFor("office");
+    await selectTrigger("::addr");
+    await pressControl("button", "More options");
+    await pressControl("button", "Move to top");
+    await searchFor("");
+    expect(getListedKeywords()).toEqual(["::addr", "::sig", "::wifi"]);
   });
 
   it("pages a long manual order", async () => {

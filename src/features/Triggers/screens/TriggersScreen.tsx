@@ -37,6 +37,7 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
     query,
     filter,
     sort,
+    sortedTriggers,
     listedTriggers,
     setQuery,
     setFilter,
@@ -77,7 +78,10 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
       actions={<HeaderActions />}
       header={
         isSelecting ? (
-          <SelectionBar selection={selection} canReorder={canReorder} />
+          <SelectionBar
+            selection={selection}
+            manualOrder={sort === "manual" ? sortedTriggers : null}
+          />
         ) : undefined
       }
     >

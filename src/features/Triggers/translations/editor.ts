@@ -26,9 +26,6 @@ export const editorTranslations = defineTranslations({
       showMore: "Show more ({{count, number}})",
       menu: "Move or delete {{title}}",
       position: "Entry {{number}} of {{entryCount}}",
-      moveToTop: "Move to top",
-      moveUp: "Move up",
-      moveDown: "Move down",
       invalid: "An entry is incomplete. Open it to finish it.",
     },
     entry: {
@@ -132,9 +129,6 @@ export const editorTranslations = defineTranslations({
       showMore: "Mostrar más ({{count, number}})",
       menu: "Mover o eliminar {{title}}",
       position: "Entrada {{number}} de {{entryCount}}",
-      moveToTop: "Mover al principio",
-      moveUp: "Subir",
-      moveDown: "Bajar",
       invalid: "Hay una entrada incompleta. Ábrela para terminarla.",
     },
     entry: {

@@ -99,7 +99,8 @@ export function EntryList({
         <EntryMenu
           index={menuIndex}
           entryCount={entries.length}
-          onMove={(targetIndex) => moveEntry(menuIndex, targetIndex)}
+          onEdit={() => onOpenEntry(menuEntryId)}
+          onMove={(offset) => moveEntry(menuIndex, menuIndex + offset)}
           onDelete={() => feedback.runAction(() => deleteEntry(menuEntryId))}
           onClose={() => setMenuEntryId(null)}
         />

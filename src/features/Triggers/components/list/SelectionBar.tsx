@@ -8,28 +8,23 @@ import { useServices } from "@/common/services/useServices";
 import { RADIUS, SPACING } from "@/common/theme/metrics";
 import { createStylesHook } from "@/common/theme/useTheme";
 
+import type { Trigger } from "../../domain/models";
 import { useDeleteTriggers } from "../../services/useDeleteTriggers";
 import { CategoryPicker } from "../CategoryPicker";
 import { type MenuItem, MenuSheet } from "../MenuSheet";
+import { listMoves } from "../moves";
 import { useTriggerActions } from "../../services/useTriggerActions";
 import type { TriggerSelection } from "./useTriggerSelection";
 
-const MOVES = [
-  { name: "top", icon: "arrow-collapse-up", offset: -Infinity },
-  { name: "up", icon: "arrow-up", offset: -1 },
-  { name: "down", icon: "arrow-down", offset: 1 },
-  { name: "bottom", icon: "arrow-collapse-down", offset: Infinity },
-] as const;
-
 interface SelectionBarProps {
   selection: TriggerSelection;
-  /** Adds the menu alternative to dragging. */
-  canReorder: boolean;
+  /** Every trigger, while the sort is manual. Adds the menu alternative to dragging. */
+  manualOrder: readonly Trigger[] | null;
 }
 
 export function SelectionBar({
   selection,
-  canReorder,
+  manualOrder,
 }: SelectionBarProps): ReactNode {
   const { t, i18n } = useTranslation(["triggerList", "common"]);
   const styles = useStyles();
@@ -56,15 +51,19 @@ export function SelectionBar({
       },
     },
   ];
-  if (soleTrigger && canReorder) {
+  if (soleTrigger && manualOrder) {
+    const moves = listMoves(
+      manualOrder.indexOf(soleTrigger),
+      manualOrder.length,
+    );
     menuItems.push(
-      ...MOVES.map(({ name, icon, offset }) => ({
+      ...moves.map(({ name, icon, offset }) => ({
         icon,
         title: t(`move.${name}`),
         onPress: () => {
           moveTrigger(soleTrigger.id, offset);
           // A one-step move keeps the selection, so that it can be repeated.
-          if (!Number.isFinite(offset)) clearSelection();
+          if (Math.abs(offset) > 1) clearSelection();
         },
       })),
     );

@@ -17,6 +17,8 @@ interface TriggerQuery {
   query: string;
   filter: TriggerFilter;
   sort: TriggerSort;
+  sortedTriggers: readonly Trigger[];
+  /** `sortedTriggers` after the filter and the search. */
   listedTriggers: readonly Trigger[];
   setQuery: (query: string) => void;
   setFilter: (filter: TriggerFilter) => void;
@@ -48,6 +50,7 @@ export function useTriggerQuery(): TriggerQuery {
     query,
     filter,
     sort,
+    sortedTriggers,
     listedTriggers,
     setQuery,
     setFilter,
