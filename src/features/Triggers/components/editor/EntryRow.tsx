@@ -1,11 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { TouchableRipple } from "react-native-paper";
 
 import { AppText } from "@/common/components/AppText";
 import { Badge } from "@/common/components/Badge";
-import { Card } from "@/common/components/Card";
 import { Icon } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
 import { SPACING } from "@/common/theme/metrics";
@@ -20,10 +18,11 @@ import {
   getEntryTitle,
 } from "../../domain/summaries";
 import { CONTENT_ICONS } from "../contentIcons";
+import { PressableCard } from "../PressableCard";
 
 interface EntryRowProps {
   entry: Entry;
-  /** The drag handle, or an icon when there is nothing to reorder. */
+  /** The drag handle, or an indent when there is nothing to reorder. */
   leading: ReactNode;
   onPress: () => void;
   onOpenMenu: () => void;
@@ -50,52 +49,56 @@ export function EntryRow({
     : { numberOfLines: 2 };
 
   return (
-    <Card style={styles.card}>
-      {leading}
-      <TouchableRipple role="button" onPress={onPress} style={styles.body}>
-        <View style={styles.lines}>
-          {label !== "" && (
-            <AppText variant="strong" numberOfLines={1}>
-              {label}
+    <PressableCard
+      leading={leading}
+      trailing={
+        <IconButton
+          icon="dots-vertical"
+          label={t("entries.menu", { title: getEntryTitle(entry) })}
+          onPress={onOpenMenu}
+        />
+      }
+      onPress={onPress}
+    >
+      <View style={styles.lines}>
+        {label !== "" && (
+          <AppText variant="strong" numberOfLines={1}>
+            {label}
+          </AppText>
+        )}
+        {entry.kind === "text" ? (
+          <TemplateText {...summaryProps} template={entry.text} />
+        ) : (
+          <View style={styles.summary}>
+            <Icon name={CONTENT_ICONS[icon]} size={18} color="primary" />
+            <AppText {...summaryProps} style={styles.summaryText}>
+              {getEntrySummary(entry, i18n.language)}
             </AppText>
-          )}
-          {entry.kind === "text" ? (
-            <TemplateText {...summaryProps} template={entry.text} />
-          ) : (
-            <View style={styles.summary}>
-              <Icon name={CONTENT_ICONS[icon]} size={18} color="primary" />
-              <AppText {...summaryProps} style={styles.summaryText}>
-                {getEntrySummary(entry, i18n.language)}
-              </AppText>
-            </View>
-          )}
-          {hasBadges && (
-            <View style={styles.badges}>
-              {remainingUses !== null && (
-                <Badge
-                  tone="warning"
-                  icon="timer-sand"
-                  label={t("triggers:usesLeft", { count: remainingUses })}
-                />
-              )}
-              <PremiumBadge />
-            </View>
-          )}
-        </View>
-      </TouchableRipple>
-      <IconButton
-        icon="dots-vertical"
-        label={t("entries.menu", { title: getEntryTitle(entry) })}
-        onPress={onOpenMenu}
-      />
-    </Card>
+          </View>
+        )}
+        {hasBadges && (
+          <View style={styles.badges}>
+            {remainingUses !== null && (
+              <Badge
+                tone="warning"
+                icon="timer-sand"
+                label={t("triggers:usesLeft", { count: remainingUses })}
+              />
+            )}
+            <PremiumBadge />
+          </View>
+        )}
+      </View>
+    </PressableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center" },
-  body: { flex: 1, minHeight: 64, justifyContent: "center" },
-  lines: { paddingVertical: SPACING.md },
+  lines: {
+    minHeight: 64,
+    justifyContent: "center",
+    paddingVertical: SPACING.md,
+  },
   summary: { flexDirection: "row", alignItems: "center", gap: 6 },
   summaryText: { flex: 1 },
   badges: {

@@ -1,10 +1,9 @@
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
 import { Badge } from "@/common/components/Badge";
-import { Card } from "@/common/components/Card";
 import { Icon } from "@/common/components/Icon";
 import { IconTile } from "@/common/components/IconTile";
 import { RADIUS, SPACING } from "@/common/theme/metrics";
@@ -17,6 +16,7 @@ import { getTriggerIcon, getTriggerSummary } from "../../domain/summaries";
 import { usesPremiumFeatures } from "../../domain/usesPremiumFeatures";
 import { useLibrary } from "../../services/useLibrary";
 import { CONTENT_ICONS } from "../contentIcons";
+import { PressableCard, type PressableCardProps } from "../PressableCard";
 
 const SUMMARY_TEXT_PROPS = {
   variant: "secondary",
@@ -24,74 +24,40 @@ const SUMMARY_TEXT_PROPS = {
   numberOfLines: 1,
 } as const;
 
-interface TriggerCardProps {
+interface TriggerCardProps extends Omit<
+  PressableCardProps,
+  "leading" | "children"
+> {
   trigger: Pick<Trigger, "keyword" | "remainingUses" | "entries">;
   categoryName?: string;
-  /** Set it, true or false, to make the card a checkbox. */
-  selected?: boolean;
-  /** Controls drawn at the end of the card, outside its own touch target. */
-  trailing?: ReactNode;
-  onPress?: () => void;
-  onLongPress?: () => void;
 }
 
 export function TriggerCard({
   trigger,
   categoryName,
-  selected,
-  trailing,
-  onPress,
-  onLongPress,
+  ...cardProps
 }: TriggerCardProps): ReactNode {
   const styles = useStyles();
-  // A ripple would stop short of `trailing`, so the whole card is tinted.
-  const [isPressed, setIsPressed] = useState(false);
-  const content = (
-    <View style={[styles.content, !trailing && styles.fullWidthContent]}>
-      {selected ? (
-        <View style={styles.checkTile}>
-          <Icon name="check" size={22} color="onPrimary" />
-        </View>
-      ) : (
-        <IconTile name={CONTENT_ICONS[getTriggerIcon(trigger)]} />
-      )}
-      <View style={styles.flexible}>
-        <AppText variant="keyword" color="primary">
-          {trigger.keyword}
-        </AppText>
-        <TriggerSummary trigger={trigger} />
-        <TriggerDetails trigger={trigger} categoryName={categoryName} />
-      </View>
-    </View>
-  );
-
+  const { selected, trailing } = cardProps;
   return (
-    <Card
-      style={[
-        styles.card,
-        selected && styles.selectedCard,
-        isPressed && styles.pressedCard,
-      ]}
-    >
-      {onPress ? (
-        <Pressable
-          role={selected === undefined ? "button" : "checkbox"}
-          aria-checked={selected}
-          onPress={onPress}
-          onLongPress={onLongPress}
-          onPressIn={() => setIsPressed(true)}
-          onPressOut={() => setIsPressed(false)}
-          style={styles.flexible}
-        >
-          {content}
-        </Pressable>
-      ) : (
-        <View accessible style={styles.flexible}>
-          {content}
+    <PressableCard {...cardProps}>
+      <View style={[styles.content, !trailing && styles.fullWidthContent]}>
+        {selected ? (
+          <View style={styles.checkTile}>
+            <Icon name="check" size={22} color="onPrimary" />
+          </View>
+        ) : (
+          <IconTile name={CONTENT_ICONS[getTriggerIcon(trigger)]} />
+        )}
+        <View style={styles.lines}>
+          <AppText variant="keyword" color="primary">
+            {trigger.keyword}
+          </AppText>
+          <TriggerSummary trigger={trigger} />
+          <TriggerDetails trigger={trigger} categoryName={categoryName} />
         </View>
-      )}
-      {trailing}
-    </Card>
+      </View>
+    </PressableCard>
   );
 }
 
@@ -149,10 +115,7 @@ function TriggerDetails({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  card: { flexDirection: "row", alignItems: "center" },
-  selectedCard: { borderColor: colors.primary },
-  pressedCard: { backgroundColor: colors.cardOutline },
-  flexible: { flex: 1 },
+  lines: { flex: 1 },
   content: {
     flexDirection: "row",
     alignItems: "center",
