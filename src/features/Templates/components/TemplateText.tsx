@@ -18,7 +18,7 @@ interface TemplateTextProps extends Omit<
   template: string;
 }
 
-/** The start of `template` as a summary, with its tokens drawn as labels. */
+/** The start of `template` as a summary, with a label for each token that inserts text. */
 export function TemplateText({
   template,
   ...textProps
@@ -26,7 +26,7 @@ export function TemplateText({
   const { t } = useTranslation("templates");
   const segments = parseTemplate(
     truncateText(template.trimStart(), MAX_PARSED_LENGTH),
-  );
+  ).filter((segment) => segment.type !== "cursor");
 
   const getTokenLabel = (token: TokenSegment): string => {
     if (token.type === "prompt") return token.label;

@@ -1,6 +1,7 @@
 import { formatFileSize } from "@/common/utils/formatFileSize";
 import { truncateText } from "@/common/utils/text";
 import { hasPrompts } from "@/features/Templates/domain/parseTemplate";
+import { escapeTemplate } from "@/features/Templates/domain/writeTemplate";
 import type { OverlayIcon } from "@/platform/overlayModel";
 
 import type { Entry, Trigger } from "./models";
@@ -42,6 +43,27 @@ export function getTriggerSummary(
   return entries
     .slice(0, MAX_SUMMARY_ENTRY_COUNT)
     .map(getEntryTitle)
+    .join(" · ");
+}
+
+/** `getTriggerSummary` as a template, in which only the text of entries holds tokens. */
+export function getSummaryTemplate(
+  { entries }: Pick<Trigger, "entries">,
+  language: string,
+): string {
+  const [firstEntry] = entries;
+  if (firstEntry && entries.length === 1) {
+    return firstEntry.kind === "text"
+      ? firstEntry.text
+      : escapeTemplate(getEntrySummary(firstEntry, language));
+  }
+  return entries
+    .slice(0, MAX_SUMMARY_ENTRY_COUNT)
+    .map((entry) =>
+      entry.kind === "text" && entry.label === ""
+        ? getEntryTitle(entry)
+        : escapeTemplate(getEntryTitle(entry)),
+    )
     .join(" · ");
 }
 

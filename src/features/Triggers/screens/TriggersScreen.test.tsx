@@ -74,6 +74,24 @@ describe("a card", () => {
     expect(getCard("::sig")).toHaveTextContent("::sigBest regardsWork1 entry");
   });
 
+  it.each([
+    ["leaves out the cursor token", ["Dear{cursor},"], "Dear,"],
+    [
+      "labels the tokens of each entry",
+      ["Hi [input:Name]", "Bye"],
+      "Hi Name · Bye",
+    ],
+    [
+      "shows a link as it is",
+      [{ kind: "link", url: "https://a.co/{date}" }],
+      "a.co/{date}",
+    ],
+  ])("%s", async (_title, entries, expectedSummary) => {
+    const services = await renderList();
+    await act(() => addTriggers(services, [buildTrigger("::new", entries)]));
+    expect(screen.getByText(expectedSummary)).toBeOnTheScreen();
+  });
+
   it("shows the remaining uses of a temporary trigger", async () => {
     await renderList();
     expect(getCard("::wifi")).toHaveTextContent(/2 uses left/);

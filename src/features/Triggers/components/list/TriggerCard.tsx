@@ -12,17 +12,11 @@ import { useIsPremium } from "@/features/Premium/services/useIsPremium";
 import { TemplateText } from "@/features/Templates/components/TemplateText";
 
 import type { Trigger } from "../../domain/models";
-import { getTriggerIcon, getTriggerSummary } from "../../domain/summaries";
+import { getSummaryTemplate, getTriggerIcon } from "../../domain/summaries";
 import { usesPremiumFeatures } from "../../domain/usesPremiumFeatures";
 import { useLibrary } from "../../services/useLibrary";
 import { CONTENT_ICONS } from "../contentIcons";
 import { PressableCard, type PressableCardProps } from "../PressableCard";
-
-const SUMMARY_TEXT_PROPS = {
-  variant: "secondary",
-  color: "secondaryText",
-  numberOfLines: 1,
-} as const;
 
 interface TriggerCardProps extends Omit<
   PressableCardProps,
@@ -63,13 +57,13 @@ export function TriggerCard({
 
 function TriggerSummary({ trigger }: TriggerCardProps): ReactNode {
   const { i18n } = useTranslation();
-  const [firstEntry] = trigger.entries;
-  if (trigger.entries.length === 1 && firstEntry?.kind === "text")
-    return <TemplateText {...SUMMARY_TEXT_PROPS} template={firstEntry.text} />;
   return (
-    <AppText {...SUMMARY_TEXT_PROPS}>
-      {getTriggerSummary(trigger, i18n.language)}
-    </AppText>
+    <TemplateText
+      variant="secondary"
+      color="secondaryText"
+      numberOfLines={1}
+      template={getSummaryTemplate(trigger, i18n.language)}
+    />
   );
 }
 
