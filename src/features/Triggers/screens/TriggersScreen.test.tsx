@@ -117,6 +117,19 @@ describe("search and filters", () => {
     expect(getListedKeywords()).toEqual(["::addr"]);
   });
 
+  it("counts the results", async () => {
+    await renderList();
+    await searchFor("re");
+    expect(screen.getByText("2 triggers")).toBeOnTheScreen();
+  });
+
+  it("ends the search on Back", async () => {
+    const { platform } = await renderList();
+    await searchFor("maple");
+    await act(() => platform.device.pressBack());
+    expect(getListedKeywords()).toEqual(["::addr", "::sig", "::wifi"]);
+  });
+
   it.each([
     ["Favorites", ["::addr"]],
     ["Work", ["::sig"]],

@@ -1,10 +1,13 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { AppText } from "@/common/components/AppText";
 import { Fab } from "@/common/components/Fab";
 import { SearchField } from "@/common/components/SearchField";
 import { TabScreen } from "@/common/components/TabScreen";
+import { useBackHandler } from "@/common/navigation/useBackHandler";
 import { SPACING } from "@/common/theme/metrics";
 import { ExpansionBanner } from "@/features/Permissions/components/ExpansionBanner";
 import { AdSlot } from "@/features/Premium/components/AdSlot";
@@ -30,7 +33,7 @@ interface TriggersScreenProps {
 }
 
 export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
-  const { t } = useTranslation(["triggerList", "common"]);
+  const { t } = useTranslation(["triggerList", "triggers", "common"]);
   const { createTrigger } = useTriggerActions();
   const isLibraryEmpty = useLibrary((state) => state.triggers.size === 0);
   const {
@@ -47,6 +50,10 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
   const isSelecting = selection.selectedTriggers.length > 0;
   const isSearching = query.trim() !== "";
   const canReorder = sort === "manual" && filter.type === "all" && !isSearching;
+  useBackHandler(
+    () => setQuery(""),
+    useIsFocused() && isSearching && !isSelecting,
+  );
 
   const handleCreate = (): void => {
     // The search or the filter could hide the new trigger.
@@ -71,6 +78,18 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
       <View />
     </View>
   );
+
+  const resultCount =
+    listedTriggers.length > 0 ? (
+      <AppText
+        aria-live="polite"
+        variant="secondary"
+        color="secondaryText"
+        style={styles.resultCount}
+      >
+        {t("triggers:triggerCount", { count: listedTriggers.length })}
+      </AppText>
+    ) : undefined;
 
   return (
     <TabScreen
@@ -110,7 +129,7 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
             <VirtualizedTriggerList
               triggers={listedTriggers}
               scrollResetKey={JSON.stringify([query, filter, sort])}
-              header={isSearching ? undefined : notices}
+              header={isSearching ? resultCount : notices}
               emptyState={
                 <NoResults
                   cause={
@@ -137,6 +156,7 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
 const styles = StyleSheet.create({
   body: { flex: 1 },
   search: { paddingHorizontal: SPACING.lg },
+  resultCount: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.sm },
   notices: { gap: CARD_GAP },
   emptyContent: { flexGrow: 1, paddingHorizontal: SPACING.lg },
 });
