@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import {
   addTriggers,
   openApp,
@@ -68,6 +70,29 @@ test("lapsed premium with expansion off", async ({ page }) => {
     systemAccess.statusStore.setState({ accessibilityEnabled: false });
   });
   await captureScreen(page, "library-lapsed");
+});
+
+// Ads are for the free plan and the reminder is for premium, so the two never
+// show together.
+test("the banner with the backup reminder, then with an ad", async ({
+  page,
+}) => {
+  await openSampleLibrary(page);
+  await setSort(page, "name");
+  await page.evaluate((elapsedMs) => {
+    const { clock, device, systemAccess } = window.longhand.platform;
+    systemAccess.statusStore.setState({ accessibilityEnabled: false });
+    clock.skipTime(elapsedMs);
+    device.foregroundChanges.emit(true);
+  }, 15 * millisecondsInDay);
+  await captureScreen(page, "library-banner-reminder");
+  await page.evaluate(() => {
+    const { platform, services } = window.longhand;
+    platform.billing.setEntitlement(false);
+    platform.ads.store.setState({ loadsAds: true });
+    return services.settings.update({ adsConsent: null });
+  });
+  await captureScreen(page, "library-banner-ad");
 });
 
 test("pages of the manual order", async ({ page }) => {
