@@ -20,9 +20,16 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /**
    * Edits the trigger with `triggerId`. When there is none, creates one: under
-   * `triggerId` if given, and with `initialText` as its entry's template.
+   * `triggerId` if given, with the other params as its initial values.
    */
-  TriggerEditor: { triggerId?: string; initialText?: string } | undefined;
+  TriggerEditor:
+    | {
+        triggerId?: string;
+        initialText?: string;
+        categoryId?: string | null;
+        favorite?: boolean;
+      }
+    | undefined;
   /** Edits an entry of the open trigger draft, or adds one. */
   EntryEditor: { entryId?: string } | undefined;
   Categories: undefined;

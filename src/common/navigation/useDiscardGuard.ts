@@ -22,6 +22,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
 
   return () => {
     isGuardDisabled.current = true;
-    navigation.goBack();
+    // A second press must not also pop the screen below.
+    if (navigation.isFocused()) navigation.goBack();
   };
 }
