@@ -38,6 +38,7 @@ const DEVICE_LIBRARIES = {
     "expo-document-picker",
     "expo-file-system",
     "expo-haptics",
+    "expo-keep-awake",
     "expo-linking",
     "expo-local-authentication",
     "expo-localization",

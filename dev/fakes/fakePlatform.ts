@@ -38,6 +38,7 @@ interface FakeDeviceState {
   exportedFile: ExternalFile | null;
   openedUrl: string | null;
   hapticEffect: HapticEffect | null;
+  isScreenKeptOn: boolean;
   reportedErrors: unknown[];
 }
 
@@ -72,6 +73,7 @@ const INITIAL_DEVICE_STATE: FakeDeviceState = {
   exportedFile: null,
   openedUrl: null,
   hapticEffect: null,
+  isScreenKeptOn: false,
   reportedErrors: [],
 };
 
@@ -148,6 +150,10 @@ export function createFakePlatform({
     getDeviceLocale: () => store.getState().locale,
     haptics: { playEffect: (hapticEffect) => store.setState({ hapticEffect }) },
     isSystemDark: () => false,
+    keepScreenOn: () => {
+      store.setState({ isScreenKeptOn: true });
+      return () => store.setState({ isScreenKeptOn: false });
+    },
     keyValueStorage: createFakeKeyValueStorage(),
     links: {
       openUrl: async (openedUrl) => store.setState({ openedUrl }),

@@ -14,6 +14,7 @@ import type { FilePicker } from "./filePicker";
 import type { FileSystem } from "./fileSystem";
 import type { FileTransfer } from "./fileTransfer";
 import type { Haptics } from "./haptics";
+import type { KeepScreenOn } from "./keepScreenOn";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { Links } from "./links";
 import type { NetworkState } from "./networkState";
@@ -45,6 +46,7 @@ export interface Platform {
   getDeviceLocale: () => DeviceLocale;
   haptics: Haptics;
   isSystemDark: () => boolean;
+  keepScreenOn: KeepScreenOn;
   keyValueStorage: KeyValueStorage;
   links: Links;
   networkState: NetworkState;

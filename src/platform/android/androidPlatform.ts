@@ -18,6 +18,7 @@ import {
   createNetworkState,
   getDeviceLocale,
   haptics,
+  keepScreenOn,
   links,
   secureStorage,
 } from "./deviceAdapters";
@@ -56,6 +57,7 @@ export function createAndroidPlatform(): Platform {
     getDeviceLocale,
     haptics,
     isSystemDark: () => Appearance.getColorScheme() === "dark",
+    keepScreenOn,
     keyValueStorage: AsyncStorage,
     links,
     networkState: createNetworkState(),

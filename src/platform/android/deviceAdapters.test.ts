@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { setStringAsync } from "expo-clipboard";
 import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Linking from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import { setItemAsync } from "expo-secure-store";
@@ -13,6 +14,7 @@ import {
   createNetworkState,
   getDeviceLocale,
   haptics,
+  keepScreenOn,
   links,
   secureStorage,
 } from "./deviceAdapters";
@@ -22,6 +24,7 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 jest.mock("expo-clipboard");
 jest.mock("expo-haptics");
+jest.mock("expo-keep-awake");
 jest.mock("expo-linking");
 jest.mock("expo-localization");
 jest.mock("expo-secure-store");
@@ -65,6 +68,14 @@ it("plays a haptic effect through the view's feedback", () => {
   expect(performAndroidHapticsAsync).toHaveBeenCalledWith(
     AndroidHaptics.Long_Press,
   );
+});
+
+it("lets the screen time out again on release", () => {
+  activateKeepAwakeAsync.mockResolvedValue();
+  deactivateKeepAwake.mockResolvedValue();
+  const release = keepScreenOn();
+  release();
+  expect(deactivateKeepAwake).toHaveBeenCalled();
 });
 
 it("delivers the launch URL to the first listener only", () => {

@@ -2,6 +2,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { AndroidHaptics, performAndroidHapticsAsync } from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import * as Linking from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import { deleteItemAsync, getItemAsync, setItemAsync } from "expo-secure-store";
@@ -12,6 +13,7 @@ import type { BackButton } from "../backButton";
 import type { Clipboard } from "../clipboard";
 import type { DeviceLocale } from "../deviceLocale";
 import type { HapticEffect, Haptics } from "../haptics";
+import type { KeepScreenOn } from "../keepScreenOn";
 import type { KeyValueStorage } from "../keyValueStorage";
 import type { Links } from "../links";
 import type { NetworkState } from "../networkState";
@@ -62,6 +64,12 @@ const HAPTIC_CONSTANTS: Record<HapticEffect, AndroidHaptics> = {
 export const haptics: Haptics = {
   playEffect: (effect) =>
     void performAndroidHapticsAsync(HAPTIC_CONSTANTS[effect]),
+};
+
+// Both calls reject when the Activity is gone, and its window flag with it.
+export const keepScreenOn: KeepScreenOn = () => {
+  activateKeepAwakeAsync().catch(() => undefined);
+  return () => void deactivateKeepAwake().catch(() => undefined);
 };
 
 export const links: Links = {
