@@ -19,6 +19,10 @@ document.addEventListener(
   { capture: true },
 );
 
+document.addEventListener("visibilitychange", () =>
+  platform.device.foregroundChanges.emit(!document.hidden),
+);
+
 runtime.store.subscribe(({ startup }) => {
   if (startup.status !== "ready") return;
   const services = { ...startup.services, platform };

@@ -1,9 +1,20 @@
 import { Root } from "@/app/Root";
 import type { Runtime } from "@/app/runtime";
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+} from "react-native-reanimated";
 import { createStore } from "zustand/vanilla";
 
 import type { TestServices } from "./createTestServices";
+
+// The tab view and virtualized lists set state from timers of up to 50 ms.
+const MOUNT_TIMERS_DURATION_MS = 60;
+
+// react-native-sortables passes dependency arrays, and its scroll ref has no
+// native tag in the test renderer. Reanimated warns about both.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 /** Mounts the whole app on `services`, at its first screen. */
 export async function renderApp(services: TestServices): Promise<void> {
@@ -14,5 +25,9 @@ export async function renderApp(services: TestServices): Promise<void> {
     <Root
       runtime={{ shell: services, store, startServices: async () => undefined }}
     />,
+  );
+  await act(
+    () =>
+      new Promise((resolve) => setTimeout(resolve, MOUNT_TIMERS_DURATION_MS)),
   );
 }
