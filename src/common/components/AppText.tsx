@@ -14,12 +14,15 @@ export function AppText({
   variant = "body",
   color = "text",
   style,
+  "aria-live": liveRegion,
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
   return (
     <Text
       {...textProps}
+      // Unlike `View`, React Native's `Text` does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
       style={[TYPOGRAPHY[variant], { color: colors[color] }, style]}
     />
   );
