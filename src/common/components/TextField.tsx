@@ -2,6 +2,7 @@ import {
   type ComponentProps,
   type ComponentRef,
   type ReactNode,
+  useId,
   useState,
 } from "react";
 import { TextInput, View } from "react-native";
@@ -40,6 +41,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const labelId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const accentColor = error ? "error" : isFocused ? "primary" : null;
   const supportingText = error ?? hint;
@@ -47,7 +49,7 @@ export function TextField({
   return (
     <View>
       <AppText
-        aria-hidden
+        nativeID={labelId}
         variant="secondary"
         color={accentColor ?? "secondaryText"}
         numberOfLines={1}
@@ -56,7 +58,8 @@ export function TextField({
         {label}
       </AppText>
       <TextInput
-        aria-label={label}
+        // TalkBack reads an input's `aria-label` only while the input is empty.
+        aria-labelledby={labelId}
         placeholderTextColor={colors.secondaryText}
         cursorColor={colors.primary}
         {...inputProps}
