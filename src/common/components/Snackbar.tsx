@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, use, useEffect } from "react";
 import { View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from "@/common/theme/metrics";
 import { createStylesHook } from "@/common/theme/useTheme";
 
+import { AppLockedContext } from "./AppLockedContext";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 
@@ -29,10 +30,13 @@ export function Snackbar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const durationMs = action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+  const isLocked = use(AppLockedContext);
   useEffect(() => {
+    // The lock hides the message, so its duration starts at the unlock.
+    if (isLocked) return;
     const timer = setTimeout(onDismiss, durationMs);
     return () => clearTimeout(timer);
-  }, [durationMs, onDismiss]);
+  }, [durationMs, isLocked, onDismiss]);
 
   return (
     <Portal>
@@ -70,11 +74,19 @@ const useStyles = createStylesHook((colors) => ({
     right: SPACING.lg,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "flex-end",
     alignItems: "center",
     borderRadius: RADIUS.input,
     backgroundColor: colors.inverseSurface,
     boxShadow: `0 4px 12px ${colors.scrim}40`,
   },
   passive: { pointerEvents: "none" },
-  text: { flex: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  text: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
 }));
