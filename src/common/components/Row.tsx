@@ -50,19 +50,23 @@ export function Row({
           <Icon name={icon} color={destructive ? "error" : "secondaryText"} />
         ))}
       <View style={styles.labels}>
-        <AppText color={destructive ? "error" : "text"}>{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText color={destructive ? "error" : "text"} style={styles.title}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText color={valueColor} style={styles.value}>
+              {value}
+            </AppText>
+          ) : null}
+          {badge}
+        </View>
         {description ? (
           <AppText variant="secondary" color="secondaryText">
             {description}
           </AppText>
         ) : null}
       </View>
-      {value ? (
-        <AppText color={valueColor} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {badge}
       {trailing}
     </View>
   );
@@ -90,5 +94,13 @@ const styles = StyleSheet.create({
   },
   disabled: { opacity: 0.45 },
   labels: { flex: 1 },
-  value: { maxWidth: "45%", textAlign: "right" },
+  // `value` and `badge` move below the title when they do not fit beside it.
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.md,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 });

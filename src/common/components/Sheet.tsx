@@ -46,7 +46,12 @@ function SheetContent({ title, onClose, children }: SheetProps): ReactNode {
     >
       <View testID="sheet" style={styles.body}>
         <View style={styles.header}>
-          <AppText role="heading" variant="title" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.4}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label={t("close")} onPress={onClose} />

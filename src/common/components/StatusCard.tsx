@@ -30,14 +30,16 @@ export function StatusCard({
       end={{ x: 1, y: 1 }}
       style={styles.card}
     >
-      <Icon name={icon} size={28} color="onGradient" />
-      <View style={styles.labels}>
-        <AppText variant="strong" color="onGradient">
-          {title}
-        </AppText>
-        <AppText variant="secondary" color="onGradient">
-          {description}
-        </AppText>
+      <View style={styles.status}>
+        <Icon name={icon} size={28} color="onGradient" />
+        <View style={styles.labels}>
+          <AppText variant="strong" color="onGradient">
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="onGradient">
+            {description}
+          </AppText>
+        </View>
       </View>
       {action && (
         <Button variant="onGradient" {...action} style={styles.action} />
@@ -58,6 +60,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  labels: { flexGrow: 1, flexBasis: 110 },
-  action: { paddingHorizontal: SPACING.lg },
+  // Its natural width moves the action below it when both do not fit on a line.
+  status: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+  },
+  labels: { flexShrink: 1 },
+  action: { marginLeft: "auto", paddingHorizontal: SPACING.lg },
 });

@@ -101,7 +101,12 @@ const styles = StyleSheet.create({
   compactHeader: { gap: SPACING.md, marginBottom: 0 },
   centered: { textAlign: "center" },
   // Reserves two lines, so that a message does not move the keys.
-  message: { minHeight: 60, maxWidth: 300, justifyContent: "center" },
+  message: {
+    minHeight: 60,
+    maxWidth: 300,
+    paddingVertical: SPACING.sm,
+    justifyContent: "center",
+  },
   footer: {
     minWidth: 228,
     minHeight: TOUCH_TARGET_SIZE,

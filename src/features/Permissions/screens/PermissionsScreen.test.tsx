@@ -1,11 +1,9 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, within } from "@testing-library/react-native";
 
 import { GRANTED_STATUS } from "../../../../dev/fakes/fakeSystemAccess";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
-import {
-  openSettings,
-  pressButton,
-} from "../../../../dev/testing/openSettings";
+import { openSettings } from "../../../../dev/testing/openSettings";
+import { pressButton } from "../../../../dev/testing/pressButton";
 
 async function openScreen(statusChanges = {}) {
   const services = await createTestServices();
@@ -42,9 +40,8 @@ it("reads an unannounced change on return to the foreground", async () => {
   });
   jest.spyOn(systemAccess, "getStatus").mockResolvedValue(GRANTED_STATUS);
   await act(async () => device.foregroundChanges.emit(true));
-  expect(
-    screen.getByRole("button", { name: /Display over other apps/ }),
-  ).toHaveTextContent(/On$/);
+  const row = screen.getByRole("button", { name: /Display over other apps/ });
+  expect(within(row).getByText("On")).toBeOnTheScreen();
 });
 
 it("reads the answer to the notification dialog", async () => {
