@@ -14,6 +14,14 @@ const HERMES_FRAMES = [
   "    at onPress (address at index.android.bundle:1:4410)",
 ].join("\n");
 
+// Importing Sentry starts a 5-second interval, which would keep Jest from exiting.
+jest.mock("@sentry/react-native", () => {
+  jest.useFakeTimers();
+  const sentry = jest.requireActual("@sentry/react-native");
+  jest.useRealTimers();
+  return sentry;
+});
+
 // The real client and transport run; only `fetch` is replaced, so nothing is sent.
 const fetchMock = jest.fn();
 globalThis.fetch = fetchMock;
