@@ -1,11 +1,9 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import type { TestServices } from "./createTestServices";
+import { pressButton } from "./pressButton";
 import { renderApp } from "./renderApp";
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
+import { waitForTabTransition } from "./waitForTabTransition";
 
 /** Mounts the app on its Settings tab, and presses the row that `rowName` matches. */
 export async function openSettings(
@@ -14,5 +12,6 @@ export async function openSettings(
 ): Promise<void> {
   await renderApp(services);
   await userEvent.press(await screen.findByRole("tab", { name: "Settings" }));
+  await waitForTabTransition();
   if (rowName) await pressButton(rowName);
 }

@@ -1,6 +1,6 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { View } from "react-native";
 
 import { createTestServices } from "../../../../dev/testing/createTestServices";
@@ -122,13 +122,19 @@ describe("with a lock set", () => {
     expect(await screen.findByText("Lock is off")).toBeVisible();
   });
 
-  it("turns biometrics on and off", async () => {
+  it("turns biometrics on", async () => {
     const { lock } = await renderLockSettings({ pin: PIN });
-    for (const expectedMode of ["biometric", "pin"]) {
-      await pressControl(/Fingerprint or face/, "switch");
-      await enterPin(PIN);
-      expect(lock.store.getState().lockMode).toBe(expectedMode);
-    }
+    await pressControl(/Fingerprint or face/, "switch");
+    await enterPin(PIN);
+    expect(lock.store.getState().lockMode).toBe("biometric");
+  });
+
+  it("turns biometrics off", async () => {
+    const { lock } = await renderLockSettings({ pin: PIN });
+    await act(lock.enableBiometrics);
+    await pressControl(/Fingerprint or face/, "switch");
+    await enterPin(PIN);
+    expect(lock.store.getState().lockMode).toBe("pin");
   });
 
   it("disables biometrics on a device that has none enrolled", async () => {

@@ -9,7 +9,7 @@ import {
   createTestServices,
   type TestServices,
 } from "../../../../dev/testing/createTestServices";
-import { pressButton } from "../../../../dev/testing/openSettings";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
 
 const DEMO_STEP_NUMBER = 5;

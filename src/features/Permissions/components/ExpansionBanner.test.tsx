@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createTestServices } from "../../../../dev/testing/createTestServices";
-import { pressButton } from "../../../../dev/testing/openSettings";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
 
 async function renderWithStatus(changes: object) {

@@ -1,12 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import {
   createTestServices,
   setPremium,
 } from "../../../../dev/testing/createTestServices";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderComponent } from "../../../../dev/testing/renderComponent";
 import { PaywallScreen } from "./PaywallScreen";
 
@@ -32,10 +33,6 @@ async function renderPaywall({ reason, premium, ...billingState } = {}) {
 
 function findButton(name) {
   return screen.findByRole("button", { name });
-}
-
-async function pressButton(name) {
-  await fireEvent.press(await findButton(name));
 }
 
 function setOutcome({ platform }, outcome) {

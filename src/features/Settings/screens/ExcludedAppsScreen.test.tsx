@@ -5,10 +5,8 @@ import {
   createTestServices,
   type TestServices,
 } from "../../../../dev/testing/createTestServices";
-import {
-  openSettings,
-  pressButton,
-} from "../../../../dev/testing/openSettings";
+import { openSettings } from "../../../../dev/testing/openSettings";
+import { pressButton } from "../../../../dev/testing/pressButton";
 
 let services: TestServices;
 beforeEach(async () => {

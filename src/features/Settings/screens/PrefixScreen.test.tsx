@@ -5,10 +5,8 @@ import {
   buildTrigger,
 } from "../../../../dev/testing/buildTrigger";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
-import {
-  openSettings,
-  pressButton,
-} from "../../../../dev/testing/openSettings";
+import { openSettings } from "../../../../dev/testing/openSettings";
+import { pressButton } from "../../../../dev/testing/pressButton";
 
 const LONGEST_KEYWORD = `::${"a".repeat(30)}`;
 
