@@ -1,5 +1,6 @@
 import {
   addTriggers,
+  expect,
   openApp,
   openSampleLibrary,
   test,
@@ -9,7 +10,9 @@ import { captureScreen, pressControl, translate } from "./capture";
 
 async function openSettingsRow(page, key) {
   await pressControl(page, "tab", "common:tabs.Settings");
-  await pressControl(page, "button", key);
+  // Anchored, because the Spanish value "Sistema" contains the title "Tema".
+  const name = new RegExp(`^${await translate(page, key)}`);
+  await page.getByRole("button", { name }).last().click();
 }
 
 async function fillPrefix(page, prefix) {
@@ -104,6 +107,11 @@ test("permissions", async ({ page }) => {
   for (const topic of ["restricted", "battery"]) {
     await pressControl(page, "button", `permissions:help.${topic}.question`);
     await captureScreen(page, `permissions-help-${topic}`);
+    const action = page.getByRole("button", {
+      name: await translate(page, `permissions:help.${topic}.action`),
+    });
+    await action.scrollIntoViewIfNeeded();
+    await expect(action).toBeInViewport({ ratio: 1 });
     await page
       .getByTestId("sheet")
       .getByRole("button", { name: await translate(page, "common:close") })
