@@ -11,7 +11,7 @@ import { readSourceFile } from "@/features/ImportExport/domain/readSourceFile";
 import type { ImportService } from "@/features/ImportExport/services/importService";
 import { EMPTY_LIBRARY } from "@/features/Triggers/domain/libraryState";
 
-function toBytes(content: string | Uint8Array): Uint8Array {
+function encodeContent(content: string | Uint8Array): Uint8Array {
   return typeof content === "string"
     ? new TextEncoder().encode(content)
     : content;
@@ -23,7 +23,7 @@ export function previewContent(
   services?: Pick<Services, "library" | "variables">,
 ): ImportPreview {
   return buildPreview(
-    readSourceFile("Snippets.txt", toBytes(content)),
+    readSourceFile("Snippets.txt", encodeContent(content)),
     services?.library.store.getState() ?? EMPTY_LIBRARY,
     services?.variables.store.getState().variables ?? [],
   );

@@ -5,8 +5,8 @@ import { IconButton } from "@/common/components/IconButton";
 import { TriggerCard } from "@/features/Triggers/components/list/TriggerCard";
 
 import type { ImportedTrigger } from "../domain/importedTrigger";
-import type { ImportChoices } from "../hooks/useImportChoices";
-import { toDisplayedEntries } from "./toDisplayedEntries";
+import type { ImportChoices } from "../services/useImportChoices";
+import { createDisplayedEntries } from "./createDisplayedEntries";
 
 interface AddedCardProps {
   trigger: ImportedTrigger;
@@ -24,7 +24,7 @@ export function AddedCard({
     trigger: {
       keyword,
       remainingUses: null,
-      entries: toDisplayedEntries(trigger),
+      entries: createDisplayedEntries(trigger),
     },
     categoryName: category,
   };

@@ -10,9 +10,9 @@ import type { Entry } from "@/features/Triggers/domain/models";
 import { getTriggerSummary } from "@/features/Triggers/domain/summaries";
 
 import type { Conflict } from "../domain/buildPreview";
-import type { ImportChoices } from "../hooks/useImportChoices";
+import type { ImportChoices } from "../services/useImportChoices";
+import { createDisplayedEntries } from "./createDisplayedEntries";
 import { ResolutionChips } from "./ResolutionChips";
-import { toDisplayedEntries } from "./toDisplayedEntries";
 
 interface ConflictCardProps {
   conflict: Conflict;
@@ -38,7 +38,7 @@ export function ConflictCard({
       />
       <TriggerVersion
         title={t("preview.conflict.imported")}
-        entries={toDisplayedEntries(imported)}
+        entries={createDisplayedEntries(imported)}
         isDiscarded={false}
       />
       <ResolutionChips

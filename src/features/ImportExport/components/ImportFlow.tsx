@@ -8,9 +8,9 @@ import { useServices } from "@/common/services/useServices";
 import { FreeLimitError } from "@/features/Premium/domain/freeLimits";
 
 import type { ColumnMapping } from "../domain/sourceFile";
-import type { FilePreview } from "../hooks/useFilePreview";
-import { useImportChoices } from "../hooks/useImportChoices";
 import type { CompletedImport } from "../services/importService";
+import type { FilePreview } from "../services/useFilePreview";
+import { useImportChoices } from "../services/useImportChoices";
 import { ActionBar } from "./ActionBar";
 import { ImportResult } from "./ImportResult";
 import { PreviewList } from "./PreviewList";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/common/components/Notice";
 
-import type { FilePreview } from "../hooks/useFilePreview";
-import type { ImportChoices } from "../hooks/useImportChoices";
+import type { FilePreview } from "../services/useFilePreview";
+import type { ImportChoices } from "../services/useImportChoices";
 
 const MAX_LISTED_NAME_COUNT = 5;
 

@@ -7,7 +7,7 @@ import { SPACING } from "@/common/theme/metrics";
 
 import type { Conflict } from "../domain/buildPreview";
 import type { ConflictResolution } from "../domain/importedTrigger";
-import type { ImportChoices } from "../hooks/useImportChoices";
+import type { ImportChoices } from "../services/useImportChoices";
 
 const RESOLUTIONS: ConflictResolution[] = ["skip", "replace", "append"];
 

@@ -10,7 +10,7 @@ import { useServices } from "@/common/services/useServices";
 
 import { ImportFlow } from "../components/ImportFlow";
 import { ImportError } from "../domain/importError";
-import { useFilePreview } from "../hooks/useFilePreview";
+import { useFilePreview } from "../services/useFilePreview";
 
 export function ImportPreviewScreen(): ReactNode {
   const { t } = useTranslation("importExport");

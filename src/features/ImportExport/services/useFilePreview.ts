@@ -13,7 +13,7 @@ import type {
   SourceVariable,
   TableLayout,
 } from "../domain/sourceFile";
-import type { PickedFile } from "../services/importService";
+import type { PickedFile } from "./importService";
 
 const RENDER_DELAY_MS = 50;
 
