@@ -28,6 +28,8 @@ describe("a match", () => {
   it.each([
     ["a cursor", { replace: "<b>$|$</b>" }, "<b>{cursor}</b>"],
     ["escaped braces", { replace: "\\{\\{x\\}\\}" }, "{{x}}"],
+    ["one escaped brace", { replace: "\\{x\\}" }, "\\{x\\}"],
+    ["an escaped brace in a form", { form: "\\{[[x]]\\}" }, "{ [input:x] }"],
     ["a form", { form: "Hi [[name]]" }, "Hi [input:name]"],
     ["a form in the old syntax", { form: "Hi {{name}}" }, "Hi [input:name]"],
     [

@@ -21,7 +21,8 @@ import {
 } from "./yamlDocument";
 
 const NAME = `(${VARIABLE_NAME_SOURCE})`;
-const BODY_SOURCE = String.raw`\{\{\s*${NAME}(?:\.${NAME})?\s*\}\}|\\([{}])|\$\|\$`;
+// espanso unescapes only the pairs `\{\{` and `\}\}`: a single `\{` is text.
+const BODY_SOURCE = String.raw`\{\{\s*${NAME}(?:\.${NAME})?\s*\}\}|\\([{}])\\\3|\$\|\$`;
 const BODY_MACRO = new RegExp(BODY_SOURCE, "gu");
 const FORM_MACRO = new RegExp(
   String.raw`${BODY_SOURCE}|\[\[\s*${NAME}\s*\]\]`,
@@ -156,7 +157,7 @@ function parseBody(
 
   const parseText = (text: string, pattern: RegExp, depth: number): Segment[] =>
     parseMacros(text, pattern, ([, name, fieldName, brace, controlName]) => {
-      if (brace) return [{ type: "text", text: brace }];
+      if (brace) return [{ type: "text", text: brace + brace }];
       if (controlName) return [convertFormField(controlName)];
       if (!name) return [{ type: "cursor" }];
       injectionCount += 1;
@@ -184,8 +185,11 @@ export function convertMatch(
       ? convertContent(() => parseBody(replace, false, match, scope))
       : createTextContent(replace);
   }
-  if (typeof form === "string")
-    return convertContent(() => parseBody(form, true, match, scope));
+  if (typeof form === "string") {
+    // In a form, espanso types a space in place of the backslash before a brace.
+    const layout = form.replaceAll("\\{", "{ ").replaceAll("\\}", " }");
+    return convertContent(() => parseBody(layout, true, match, scope));
+  }
   if ("html" in match || "markdown" in match)
     return { kind: "skipped", reason: "html" };
   const reason = "image_path" in match ? "image" : "malformed";
