@@ -5,7 +5,7 @@ import { parseHeader } from "./csvHeader";
 
 const DELIMITERS = [",", ";", "\t"];
 const SAMPLE_LENGTH = 20_000;
-const SAMPLE_ROW_COUNT = 50;
+const SAMPLE_LINE_COUNT = 100;
 const HEADER_SCORE = 4;
 const DELIMITER_AFTER_TEXT = /[^,;\s][,;\t]/;
 // Excel's declaration of the delimiter.
@@ -19,11 +19,8 @@ function parseSample(
   text: string,
   delimiter: string,
 ): Papa.ParseResult<string[]> {
-  return Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
-    delimiter,
-    newline: "\n",
-    preview: SAMPLE_ROW_COUNT,
-  });
+  const lines = text.slice(0, SAMPLE_LENGTH).split("\n", SAMPLE_LINE_COUNT);
+  return Papa.parse<string[]>(lines.join("\n"), { delimiter, newline: "\n" });
 }
 
 /** Higher for a row that looks like a header, or like a keyword and its text. */
@@ -34,12 +31,21 @@ function scoreRow(row: readonly string[]): number {
   return DELIMITER_AFTER_TEXT.test(keyword) ? 1 : 2;
 }
 
+function countLines(text: string): number {
+  return text.split("\n").length;
+}
+
 // Papa's own guess fails under a title row, and on keywords such as `;sig`.
 function detectDelimiter(text: string): string {
   const scores = DELIMITERS.map((delimiter) => {
     const { data, errors } = parseSample(text, delimiter);
     const quoteErrors = errors.filter(({ code }) => code === "InvalidQuotes");
-    return data.reduce((sum, row) => sum + scoreRow(row), -quoteErrors.length);
+    // Each line scores, because a wrong delimiter makes a row of every line of a
+    // quoted cell.
+    return data.reduce(
+      (sum, row) => sum + scoreRow(row) * countLines(row.join("")),
+      -quoteErrors.length,
+    );
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ",";
 }
@@ -78,7 +84,7 @@ export function parseCsvRows(text: string): string[][] {
   });
   const [error] = errors;
   if (error) {
-    const lineNumber = body.slice(0, error.index).split("\n").length;
+    const lineNumber = countLines(body.slice(0, error.index));
     throw new ImportError("invalidQuotes", lineNumber);
   }
   return data.filter((row) => row.some(isFilledCell));

@@ -28,6 +28,18 @@ it.each(["007", "+34600111222", "C:\\temp\\new", " padded ", "100%d", "'=1"])(
   },
 );
 
+it.each([
+  ["semicolons", "keyword,text\n", "color: red; margin: 0"],
+  ["tabs", "keyword,text\n", "Small\t10"],
+  ["tabs, with no header", "", "Small\t10"],
+])("keeps a cell of many lines that hold %s", (_title, header, line) => {
+  const text = Array(12).fill(line).join("\n");
+  expect(summarizeImport(`${header}a,"${text}"\nb,z`)).toEqual({
+    "::a": [text],
+    "::b": ["z"],
+  });
+});
+
 it("escapes text that looks like a token", () => {
   expect(summarizeImport("a,{date}")).toEqual({ "::a": ["\\{date}"] });
 });
