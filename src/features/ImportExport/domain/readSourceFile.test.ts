@@ -34,6 +34,7 @@ it.each([
   ["more than 10 MB", () => OVER_TEN_MEGABYTES, "fileTooLarge"],
   ["a zip that inflates past 10 MB", buildZipWithFalseSize, "fileTooLarge"],
   ["50,001 keywords", () => buildRows(50_001), "tooManyKeywords"],
+  ["200,001 rows", () => "a,x\n".repeat(200_001), "tooManyKeywords"],
   ["nested aliases", buildNestedAliases, "tooManyCharacters"],
   ["a circular alias", () => "matches: &a [*a]", "tooManyCharacters"],
   ["one long text under many triggers", buildSharedText, "tooManyCharacters"],

@@ -3,6 +3,8 @@ import { normalizeKeyword } from "@/common/utils/text";
 import { ImportError } from "../importError";
 import type { ColumnMapping } from "../sourceFile";
 
+// Excel writes up to 16,384 empty cells after the used columns.
+const MAX_COLUMN_COUNT = 100;
 const COLUMN_NAMES = {
   keyword: [
     "keyword",
@@ -32,7 +34,7 @@ export function findColumn(
   header: readonly string[],
   names: readonly string[],
 ): number | null {
-  const cells = header.map((cell) =>
+  const cells = header.slice(0, MAX_COLUMN_COUNT).map((cell) =>
     normalizeKeyword(cell)
       .replace(/[\s_-]+/g, " ")
       .trim(),

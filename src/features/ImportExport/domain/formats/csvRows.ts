@@ -6,6 +6,9 @@ import { parseHeader } from "./csvHeader";
 const DELIMITERS = [",", ";", "\t"];
 const SAMPLE_LENGTH = 20_000;
 const SAMPLE_LINE_COUNT = 100;
+// Stops parsing before the keyword column is known. It is above the keyword
+// limit, because a trigger has one row for each entry.
+const MAX_ROW_COUNT = 200_000;
 const HEADER_SCORE = 4;
 const DELIMITER_AFTER_TEXT = /[^,;\s][,;\t]/;
 // Excel's declaration of the delimiter.
@@ -63,8 +66,12 @@ function removeDelimiterSpaces(text: string, delimiter: string): string {
     row[1]?.startsWith(" "),
   );
   if (!hasSpaces) return text;
-  // Matching a quoted cell whole protects the delimiters inside it.
-  const cellStart = new RegExp(`(?:([${delimiter}]) ?|^)((?:"[^"]*")*)`, "gm");
+  // Matching a quoted cell protects the delimiters inside it. The lookbehind
+  // continues after a doubled quote, where a repeated group overflows the stack.
+  const cellStart = new RegExp(
+    `(?:([${delimiter}]) ?|^|(?<=")(?="))("[^"]*")?`,
+    "gm",
+  );
   return text.replace(cellStart, "$1$2");
 }
 
@@ -77,15 +84,19 @@ export function parseCsvRows(text: string): string[][] {
     text.slice(separatorLine.length),
     delimiter,
   );
+  const rows: string[][] = [];
   // Papa allows spaces after a closing quote only when a line break follows.
-  const { data, errors } = Papa.parse<string[]>(`${body}\n`, {
+  Papa.parse<string[]>(`${body}\n`, {
     delimiter,
     newline: "\n",
+    step: ({ data: row, errors: [error] }) => {
+      if (error) {
+        const lineNumber = countLines(body.slice(0, error.index));
+        throw new ImportError("invalidQuotes", lineNumber);
+      }
+      if (row.some(isFilledCell)) rows.push(row);
+      if (rows.length > MAX_ROW_COUNT) throw new ImportError("tooManyKeywords");
+    },
   });
-  const [error] = errors;
-  if (error) {
-    const lineNumber = countLines(body.slice(0, error.index));
-    throw new ImportError("invalidQuotes", lineNumber);
-  }
-  return data.filter((row) => row.some(isFilledCell));
+  return rows;
 }

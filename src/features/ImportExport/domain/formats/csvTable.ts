@@ -1,3 +1,5 @@
+import { MAX_TEXT_LENGTH } from "@/features/Templates/domain/segments";
+
 import { ImportError } from "../importError";
 import { enforceLimit } from "../limits";
 import type {
@@ -109,19 +111,21 @@ export function convertRows(
   keywords.delete("");
   enforceLimit("tooManyKeywords", keywords.size);
 
-  return dataRows.map((row) => {
-    const sourceText = getCell(row, columns.text);
+  const convertRow = (row: string[]): SnippetContent => {
     // An unquoted delimiter has cut the text short and shifted the other cells.
-    const hasExtraCells =
-      row.length > columnCount && row.slice(columnCount).some(isFilledCell);
-    return {
-      keyword: getCell(row, columns.keyword),
-      label: getCell(row, columns.label),
-      category: getCell(row, columns.category).trim(),
-      sourceText,
-      content: hasExtraCells
-        ? { kind: "skipped", reason: "extraCells" }
-        : convertText(sourceText, row),
-    };
-  });
+    if (row.slice(columnCount).some(isFilledCell))
+      return { kind: "skipped", reason: "extraCells" };
+    const text = getCell(row, columns.text);
+    return text.length > MAX_TEXT_LENGTH
+      ? { kind: "skipped", reason: "textTooLong" }
+      : convertText(text, row);
+  };
+
+  return dataRows.map((row) => ({
+    keyword: getCell(row, columns.keyword),
+    label: getCell(row, columns.label),
+    category: getCell(row, columns.category).trim(),
+    sourceText: getCell(row, columns.text),
+    content: convertRow(row),
+  }));
 }

@@ -40,6 +40,11 @@ it.each([
   });
 });
 
+it("skips a cell of eight million quotes", () => {
+  const csv = `keyword, text\na, ${'"'.repeat(8_000_000)}\nb, z`;
+  expect(summarizeImport(csv)).toEqual({ a: "textTooLong", "::b": ["z"] });
+});
+
 it("escapes text that looks like a token", () => {
   expect(summarizeImport("a,{date}")).toEqual({ "::a": ["\\{date}"] });
 });
