@@ -6,7 +6,7 @@ import { IconTile } from "@/common/components/IconTile";
 import { Row } from "@/common/components/Row";
 
 import type { ColumnMapping } from "../domain/sourceFile";
-import type { FilePreview } from "../services/useFilePreview";
+import type { FilePreview } from "../services/previewFile";
 import { ColumnsDialog } from "./ColumnsDialog";
 import { FORMAT_ICONS } from "./formatIcons";
 

@@ -9,7 +9,7 @@ import { FreeLimitError } from "@/features/Premium/domain/freeLimits";
 
 import type { ColumnMapping } from "../domain/sourceFile";
 import type { CompletedImport } from "../services/importService";
-import type { FilePreview } from "../services/useFilePreview";
+import type { FilePreview } from "../services/previewFile";
 import { useImportChoices } from "../services/useImportChoices";
 import { ActionBar } from "./ActionBar";
 import { ImportResult } from "./ImportResult";

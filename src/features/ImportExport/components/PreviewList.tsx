@@ -9,7 +9,7 @@ import { Section } from "@/common/components/Section";
 import type { Conflict } from "../domain/buildPreview";
 import type { ImportedTrigger } from "../domain/importedTrigger";
 import type { ColumnMapping, SkippedSnippet } from "../domain/sourceFile";
-import type { FilePreview } from "../services/useFilePreview";
+import type { FilePreview } from "../services/previewFile";
 import type { ImportChoices } from "../services/useImportChoices";
 import { AddedCard } from "./AddedCard";
 import { ConflictCard } from "./ConflictCard";

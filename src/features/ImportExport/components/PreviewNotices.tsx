@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/common/components/Notice";
 
-import type { FilePreview } from "../services/useFilePreview";
+import type { FilePreview } from "../services/previewFile";
 import type { ImportChoices } from "../services/useImportChoices";
 
 const MAX_LISTED_NAME_COUNT = 5;

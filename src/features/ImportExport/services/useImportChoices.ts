@@ -12,7 +12,7 @@ import type {
   ImportedTrigger,
 } from "../domain/importedTrigger";
 import type { ImportSelection } from "../domain/planImport";
-import type { FilePreview } from "./useFilePreview";
+import type { FilePreview } from "./previewFile";
 
 export interface ImportChoices {
   /** Null for a premium user, who imports every added trigger. */

@@ -3,6 +3,7 @@ import { defineTranslations } from "@/common/i18n/defineTranslations";
 export const previewTranslations = defineTranslations({
   en: {
     title: "Import preview",
+    reading: "Reading the file…",
     refused: "This file can't be imported",
     chooseAnother: "Choose another file",
     tabs: { added: "Added", conflicts: "Conflicts", skipped: "Skipped" },
@@ -78,6 +79,7 @@ export const previewTranslations = defineTranslations({
   },
   es: {
     title: "Vista previa",
+    reading: "Leyendo el archivo…",
     refused: "No se puede importar este archivo",
     chooseAnother: "Elegir otro archivo",
     tabs: { added: "Nuevos", conflicts: "Conflictos", skipped: "Omitidos" },
