@@ -78,7 +78,7 @@ test("spreadsheet", async ({ page }) => {
   await captureScreen(page, "import-textexpander");
   await pressControl(page, "tab", "importExport:preview.tabs.conflicts");
   await captureScreen(page, "import-no-conflicts");
-  await pressControl(page, "button", "importExport:preview.columns.title");
+  await pressControl(page, "button", "importExport:preview.columns.change");
   await captureScreen(page, "import-columns");
 });
 

@@ -15,7 +15,7 @@ interface FileCardProps {
   onChangeColumns: (columns: ColumnMapping) => void;
 }
 
-/** The file's name and format. For a table, it opens the choice of columns. */
+/** The file's name and format. For a table, also the choice of columns. */
 export function FileCard({
   preview: { fileName, format, layout },
   onChangeColumns,
@@ -29,10 +29,14 @@ export function FileCard({
         leading={<IconTile name={FORMAT_ICONS[format]} />}
         title={fileName}
         description={t(`formats.${format}`)}
-        value={layout && t("preview.columns.title")}
-        valueColor="primary"
-        onPress={layout && (() => setIsDialogOpen(true))}
       />
+      {layout && (
+        <Row
+          icon="table-column"
+          title={t("preview.columns.change")}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      )}
       {layout && isDialogOpen && (
         <ColumnsDialog
           layout={layout}

@@ -69,7 +69,7 @@ it("applies the resolution chosen for a conflict", async () => {
 it("imports with the columns that the user chose", async () => {
   await openImport();
   await chooseFile("Hello,hi");
-  await pressControl("button", /Columns/);
+  await pressControl("button", "Change columns");
   await userEvent.press(screen.getAllByRole("radio", { name: "B · hi" })[0]);
   await userEvent.press(screen.getAllByRole("radio", { name: "A · Hello" })[1]);
   await pressControl("button", "Apply");

@@ -45,6 +45,7 @@ export const previewTranslations = defineTranslations({
     },
     columns: {
       title: "Columns",
+      change: "Change columns",
       macroWarning:
         "With your own columns, the file is read as a plain spreadsheet, and its % macros stay as text.",
       hasHeader: "First row is a header",
@@ -120,6 +121,7 @@ export const previewTranslations = defineTranslations({
     },
     columns: {
       title: "Columnas",
+      change: "Cambiar columnas",
       macroWarning:
         "Con tus propias columnas, el archivo se lee como una hoja de cálculo y sus macros % quedan como texto.",
       hasHeader: "La primera fila es el encabezado",

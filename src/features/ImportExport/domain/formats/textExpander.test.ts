@@ -2,6 +2,7 @@ import {
   previewContent,
   summarizeImport,
 } from "../../../../../dev/testing/importFixtures";
+import { readSourceFile } from "../readSourceFile";
 
 it.each([
   ["(%|)", "({cursor})"],
@@ -46,4 +47,9 @@ it("takes the label from the third cell and the category from the file name", ()
 
 it("is recognized by its macros once a spreadsheet has removed the quotes", () => {
   expect(summarizeImport("a,(%|),")).toEqual({ "::a": ["({cursor})"] });
+});
+
+it("offers its label column as the current choice of columns", () => {
+  const bytes = new TextEncoder().encode('"a","x","Label"');
+  expect(readSourceFile("a.csv", bytes).layout.columns.label).toBe(2);
 });

@@ -145,12 +145,16 @@ export function readTextExpander(
 ): SourceFile {
   const category = fileName.replace(/\.[a-z]{3,4}$/i, "").trim();
   const columnCount = Math.max(COLUMN_COUNT, layout.firstRow.length);
+  const hasLabels = layout.firstRow.length >= COLUMN_COUNT;
   const snippets = convertRows(rows, COLUMNS, columnCount, (text) =>
     convertContent(() => parseContent(text)),
   );
   return {
     format: "textExpander",
     snippets: snippets.map((snippet) => ({ ...snippet, category })),
-    layout,
+    layout: {
+      firstRow: layout.firstRow,
+      columns: { ...COLUMNS, label: hasLabels ? COLUMNS.label : null },
+    },
   };
 }
