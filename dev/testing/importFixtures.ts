@@ -3,6 +3,7 @@ import {
   buildPreview,
   type ImportPreview,
 } from "@/features/ImportExport/domain/buildPreview";
+import { buildSelection } from "@/features/ImportExport/domain/buildSelection";
 import {
   type ConflictResolution,
   getEntryValue,
@@ -54,12 +55,14 @@ export function importContent(
   options?: Parameters<ImportService["importSelection"]>[1],
 ): ReturnType<ImportService["importSelection"]> {
   const preview = previewContent(content, services);
-  const conflicting = preview.conflicts.map(({ imported }) => imported);
   const resolutions = new Map(
-    conflicting.map(({ normalizedKeyword }) => [normalizedKeyword, resolution]),
+    preview.conflicts.map(({ imported }) => [
+      imported.normalizedKeyword,
+      resolution,
+    ]),
   );
   return services.importer.importSelection(
-    { ...preview, triggers: [...preview.added, ...conflicting], resolutions },
+    buildSelection(preview, new Set(preview.added), resolutions),
     options,
   );
 }

@@ -38,13 +38,10 @@ export function ImportFlow({
       const progress = createStore(() => 0);
       setJob({ controller, progress });
       try {
-        const result = await importer.importSelection(
-          choices.buildSelection(),
-          {
-            signal: controller.signal,
-            onProgress: (fraction) => progress.setState(fraction),
-          },
-        );
+        const result = await importer.importSelection(choices.getSelection(), {
+          signal: controller.signal,
+          onProgress: (fraction) => progress.setState(fraction),
+        });
         setCompleted(result);
         if (!result) feedback.showMessage(t("preview.canceled"));
       } catch (error) {

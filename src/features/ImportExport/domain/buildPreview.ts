@@ -18,6 +18,10 @@ export interface Conflict {
 
 /** What importing a file would do to a library. */
 export interface ImportPreview {
+  /** The library that the file was compared with. */
+  state: LibraryState;
+  /** Every trigger of the file, by normalized keyword. */
+  fileTriggers: ReadonlyMap<string, ImportedTrigger>;
   added: ImportedTrigger[];
   conflicts: Conflict[];
   skipped: SkippedSnippet[];
@@ -44,7 +48,7 @@ export function buildPreview(
 
   const added: ImportedTrigger[] = [];
   const conflicts: Conflict[] = [];
-  for (const imported of triggers) {
+  for (const imported of triggers.values()) {
     const { keyword, normalizedKeyword, entries } = imported;
     const stored = state.triggersByNormalizedKeyword.get(normalizedKeyword);
     if (!stored) added.push(imported);
@@ -57,5 +61,14 @@ export function buildPreview(
   }
 
   const categories = source.categories?.map(truncateCategoryName) ?? [];
-  return { added, conflicts, skipped, variables, renamedVariables, categories };
+  return {
+    state,
+    fileTriggers: triggers,
+    added,
+    conflicts,
+    skipped,
+    variables,
+    renamedVariables,
+    categories,
+  };
 }

@@ -28,7 +28,8 @@ import {
 import { validateImportedEntry } from "./validateImportedEntry";
 
 interface ConvertedSnippets {
-  triggers: ImportedTrigger[];
+  /** By normalized keyword. */
+  triggers: Map<string, ImportedTrigger>;
   skipped: SkippedSnippet[];
 }
 
@@ -152,5 +153,5 @@ export function convertSnippets(
         trigger.entries = removeDuplicateEntries(trigger.entries);
     }
   }
-  return { triggers: [...triggers.values()], skipped };
+  return { triggers, skipped };
 }

@@ -1,28 +1,16 @@
-import { normalizeKeyword } from "@/common/utils/text";
 import {
   exceedsFreeLimit,
   FREE_TRIGGER_LIMIT,
 } from "@/features/Premium/domain/freeLimits";
-import {
-  collectPrompts,
-  flattenTemplate,
-  type TemplateSource,
-} from "@/features/Templates/domain/flattenTemplate";
-import { parseTemplate } from "@/features/Templates/domain/parseTemplate";
-import type { FlatSegment } from "@/features/Templates/domain/segments";
-import type { LibraryState } from "@/features/Triggers/domain/libraryState";
-import { resolveReference } from "@/features/Triggers/domain/references";
+import { collectPrompts } from "@/features/Templates/domain/flattenTemplate";
 
 import type { Conflict, ImportPreview } from "./buildPreview";
-import { buildTemplate } from "./buildTemplate";
 import {
   type ConflictResolution,
   findNewEntries,
-  getEntryValue,
-  type ImportedEntry,
   type ImportedTrigger,
 } from "./importedTrigger";
-import { SkipError } from "./sourceFile";
+import { flattenEntry } from "./inlineNesting";
 
 /** What the free plan lets a user import from one preview. */
 export interface FreePlanRules {
@@ -35,49 +23,14 @@ export interface FreePlanRules {
     conflict: Conflict,
     resolution: ConflictResolution,
   ) => boolean;
-  /** Copies in the text of nested triggers that are not in `selection`. */
-  inlineUnselected: (
-    trigger: ImportedTrigger,
-    selection: ReadonlySet<ImportedTrigger>,
-  ) => ImportedTrigger;
 }
 
-function getSource(
-  { normalizedKeyword }: ImportedTrigger,
-  entry: ImportedEntry,
-): TemplateSource {
-  return {
-    triggerId: normalizedKeyword,
-    text: getEntryValue(entry),
-    isLiteral: entry.kind === "link",
-  };
-}
-
-export function createFreePlanRules(
-  { added }: ImportPreview,
-  state: LibraryState,
-): FreePlanRules {
-  const addedByKeyword = new Map(
-    added.map((trigger) => [trigger.normalizedKeyword, trigger]),
-  );
-  const findAddedTrigger = (reference: string): ImportedTrigger | undefined =>
-    addedByKeyword.get(normalizeKeyword(reference)) ??
-    addedByKeyword.get(normalizeKeyword(state.prefix + reference));
-
-  const flattenEntry = (
-    trigger: ImportedTrigger,
-    entry: ImportedEntry,
-  ): FlatSegment[] | undefined =>
-    flattenTemplate(getSource(trigger, entry), (reference) => {
-      const nested = findAddedTrigger(reference);
-      return nested?.entries[0]
-        ? getSource(nested, nested.entries[0])
-        : resolveReference(state, reference);
-    })?.segments;
-
+export function createFreePlanRules(preview: ImportPreview): FreePlanRules {
+  const { added, state } = preview;
   const hasPrompts = (trigger: ImportedTrigger): boolean =>
     trigger.entries.some(
-      (entry) => collectPrompts(flattenEntry(trigger, entry) ?? []).length > 0,
+      (entry) =>
+        collectPrompts(flattenEntry(preview, trigger, entry)).length > 0,
     );
   const allowsTrigger = (trigger: ImportedTrigger): boolean =>
     !exceedsFreeLimit("entryLimit", 0, trigger.entries.length) &&
@@ -105,25 +58,6 @@ export function createFreePlanRules(
         !exceedsFreeLimit("entryLimit", storedCount, nextCount) &&
         !hasPrompts(imported)
       );
-    },
-    inlineUnselected: (trigger, selection) => {
-      const nestsUnselected = (text: string): boolean =>
-        parseTemplate(text).some((segment) => {
-          const nested =
-            segment.type === "trigger" && findAddedTrigger(segment.reference);
-          return nested && !selection.has(nested);
-        });
-      const entries = trigger.entries.map((entry) => {
-        if (entry.kind !== "text" || !nestsUnselected(entry.text)) return entry;
-        try {
-          const text = buildTemplate(flattenEntry(trigger, entry) ?? []);
-          return text === "" ? entry : { ...entry, text };
-        } catch (error) {
-          if (error instanceof SkipError) return entry;
-          throw error;
-        }
-      });
-      return { ...trigger, entries };
     },
   };
 }

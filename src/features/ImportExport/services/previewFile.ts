@@ -1,5 +1,4 @@
 import type { Services } from "@/common/services/useServices";
-import type { LibraryState } from "@/features/Triggers/domain/libraryState";
 
 import { buildPreview, type ImportPreview } from "../domain/buildPreview";
 import { ImportError } from "../domain/importError";
@@ -15,8 +14,6 @@ export interface FilePreview extends ImportPreview {
   fileName: string;
   format: ImportFormat;
   layout: TableLayout | undefined;
-  /** The library that the file was compared with. */
-  state: LibraryState;
 }
 
 /** Parses `file` and compares it with the library, or returns why it is refused. */
@@ -32,7 +29,7 @@ export function previewFile(
     const { format, layout } = source;
     const storedVariables = variables.store.getState().variables;
     const preview = buildPreview(source, state, storedVariables);
-    return { ...preview, fileName: file.name, format, layout, state };
+    return { ...preview, fileName: file.name, format, layout };
   } catch (error) {
     if (error instanceof ImportError) return error;
     platform.crashReporter.reportError(error);

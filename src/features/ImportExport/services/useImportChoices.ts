@@ -6,6 +6,7 @@ import { useServices } from "@/common/services/useServices";
 import { useIsPremium } from "@/features/Premium/services/useIsPremium";
 
 import type { Conflict } from "../domain/buildPreview";
+import { buildSelection } from "../domain/buildSelection";
 import { createFreePlanRules, type FreePlanRules } from "../domain/freePlan";
 import type {
   ConflictResolution,
@@ -26,7 +27,7 @@ export interface ImportChoices {
   ) => void;
   /** The triggers that would be added or changed. */
   triggerCount: number;
-  buildSelection: () => ImportSelection;
+  getSelection: () => ImportSelection;
   openPaywall: () => void;
 }
 
@@ -37,7 +38,7 @@ export function useImportChoices(preview: FilePreview): ImportChoices {
   const navigation = useNavigation();
   const isPremium = useIsPremium();
   const freeRules = useMemo(
-    () => (isPremium ? null : createFreePlanRules(preview, preview.state)),
+    () => (isPremium ? null : createFreePlanRules(preview)),
     [isPremium, preview],
   );
   const [checkedTriggers, setCheckedTriggers] =
@@ -55,9 +56,9 @@ export function useImportChoices(preview: FilePreview): ImportChoices {
   );
   const getResolution = ({ imported }: Conflict): ConflictResolution =>
     resolutions.get(imported.normalizedKeyword) ?? "skip";
-  const changedTriggers = preview.conflicts
-    .filter((conflict) => getResolution(conflict) !== "skip")
-    .map(({ imported }) => imported);
+  const resolvedCount = preview.conflicts.filter(
+    (conflict) => getResolution(conflict) !== "skip",
+  ).length;
 
   const openPaywall = (): void =>
     navigation.navigate("Paywall", { reason: "import" });
@@ -91,27 +92,14 @@ export function useImportChoices(preview: FilePreview): ImportChoices {
     if (allowedConflicts.length === 0) openPaywall();
   };
 
-  const buildSelection = (): ImportSelection => ({
-    triggers: preview.added
-      .filter((trigger) => selectedTriggers.has(trigger))
-      .concat(changedTriggers)
-      .map(
-        (trigger) =>
-          freeRules?.inlineUnselected(trigger, selectedTriggers) ?? trigger,
-      ),
-    resolutions,
-    variables: preview.variables,
-    categories: preview.categories,
-  });
-
   return {
     freeRules,
     selectedTriggers,
     toggleTrigger,
     getResolution,
     resolveConflicts,
-    triggerCount: selectedTriggers.size + changedTriggers.length,
-    buildSelection,
+    triggerCount: selectedTriggers.size + resolvedCount,
+    getSelection: () => buildSelection(preview, selectedTriggers, resolutions),
     openPaywall,
   };
 }
