@@ -119,6 +119,13 @@ it("rejects a selection past the free limit", async () => {
 });
 
 describe("undoImport", () => {
+  const updateTrigger = (keyword, update) =>
+    services.library.commitChange(({ triggersByNormalizedKeyword }) => ({
+      savedTriggers: [
+        { ...triggersByNormalizedKeyword.get(keyword), ...update },
+      ],
+    }));
+
   it.each([
     ["CSV", CSV],
     ["YAML", YAML],
@@ -134,15 +141,74 @@ describe("undoImport", () => {
 
   it("keeps a trigger that was edited after the import", async () => {
     const { undoImport } = await importContent(services, CSV);
-    await services.library.commitChange(({ triggersByNormalizedKeyword }) => ({
-      savedTriggers: [
-        { ...triggersByNormalizedKeyword.get("::brb"), updatedAt: 1 },
-      ],
-    }));
+    await updateTrigger("::brb", { updatedAt: 1 });
 
     await undoImport();
 
     expect(getEntryTexts("::brb")).toEqual(["Be right back"]);
+  });
+
+  it.each([
+    ["marked as a favorite", { favorite: true }],
+    ["moved out of its category", { categoryId: null }],
+  ])("keeps a trigger that was %s", async (_title, update) => {
+    const { undoImport } = await importContent(services, CSV);
+    await updateTrigger("::brb", update);
+
+    await undoImport();
+
+    expect(getEntryTexts("::brb")).toEqual(["Be right back"]);
+  });
+
+  it("removes a trigger that was only used", async () => {
+    const { undoImport } = await importContent(services, CSV);
+    await updateTrigger("::brb", { useCount: 1, lastUsedAt: 1 });
+
+    await undoImport();
+
+    expect(getEntryTexts("::brb")).toBeUndefined();
+  });
+
+  it("keeps a variable that was edited", async () => {
+    const { undoImport } = await importContent(services, YAML);
+    const [variable] = services.variables.store.getState().variables;
+    await services.variables.saveVariable({ ...variable, value: "Sales" });
+
+    await undoImport();
+
+    expect(services.variables.findVariableValue("team")).toBe("Sales");
+  });
+
+  it("keeps a variable that an edited trigger uses", async () => {
+    const { undoImport } = await importContent(services, YAML);
+    await updateTrigger("::a", { updatedAt: 1 });
+
+    await undoImport();
+
+    expect(services.variables.findVariableValue("team")).toBe("Ops");
+  });
+
+  it("keeps the triggers that an edited trigger nests", async () => {
+    const csv = '"a","%snippet:b%"\n"b","%snippet:c%"\n"c","x"';
+    const { undoImport } = await importContent(services, csv);
+    await updateTrigger("::a", { updatedAt: 1 });
+
+    await undoImport();
+
+    expect(getEntryTexts("::c")).toEqual(["x"]);
+  });
+
+  it("keeps a category that was renamed", async () => {
+    const { undoImport } = await importContent(services, CSV);
+    await services.library.commitChange(({ categories }) => ({
+      savedCategories: [{ ...categories[0], name: "Email" }],
+    }));
+
+    await undoImport();
+
+    expect((await readStoredData()).categories).toMatchObject([
+      { name: "Email" },
+    ]);
   });
 });
 

@@ -16,7 +16,7 @@ import {
   type ImportSelection,
   planImport,
 } from "../domain/planImport";
-import { planImportUndo } from "../domain/planImportUndo";
+import { type ImportRecord, planImportUndo } from "../domain/planImportUndo";
 
 // The accessibility service creates this service at every start, so it imports
 // no parser: the screens read and write the file formats.
@@ -71,6 +71,26 @@ export function createImportService({
     }
   };
 
+  const undoImport = async (record: ImportRecord): Promise<void> => {
+    await library.commitChange(
+      async (state, transaction) => {
+        const { deletedVariableIds, ...change } = planImportUndo(
+          state,
+          variables.store.getState().variables,
+          record,
+        );
+        for (const ids of splitIntoBatches(deletedVariableIds)) {
+          await transaction
+            .delete(variablesTable)
+            .where(inArray(variablesTable.id, ids));
+        }
+        return change;
+      },
+      { ignoresFreeLimits: true },
+    );
+    await variables.reloadVariables();
+  };
+
   const importSelection: ImportService["importSelection"] = async (
     selection,
     { onProgress, signal } = {},
@@ -104,25 +124,11 @@ export function createImportService({
     }
     await variables.reloadVariables();
 
-    const undoImport = async (): Promise<void> => {
-      await library.commitChange(
-        async (state, transaction) => {
-          const variableIds = addedVariables.map(({ id }) => id);
-          for (const ids of splitIntoBatches(variableIds)) {
-            await transaction
-              .delete(variablesTable)
-              .where(inArray(variablesTable.id, ids));
-          }
-          return planImportUndo(state, previousState, change);
-        },
-        { ignoresFreeLimits: true },
-      );
-      await variables.reloadVariables();
-    };
     return {
       triggerCount: change.savedTriggers.length,
       variableCount: addedVariables.length,
-      undoImport,
+      undoImport: () =>
+        undoImport({ ...change, addedVariables, previousState }),
     };
   };
 
