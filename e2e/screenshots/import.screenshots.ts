@@ -40,6 +40,12 @@ async function chooseFile(page, name, content) {
 const pressSubmit = (page, count) =>
   pressControl(page, "button", "importExport:preview.submit", { count });
 
+async function waitForResult(page) {
+  await page
+    .getByText(await translate(page, "importExport:preview.result.title"))
+    .waitFor();
+}
+
 test("premium import", async ({ page }) => {
   await openSampleLibrary(page);
   await openImport(page);
@@ -52,9 +58,7 @@ test("premium import", async ({ page }) => {
   await pressControl(page, "radio", "importExport:preview.conflict.replace");
   await captureScreen(page, "import-conflicts");
   await page.getByRole("button", { name: /^Import(ar)? \d/ }).click();
-  await page
-    .getByText(await translate(page, "importExport:preview.result.title"))
-    .waitFor();
+  await waitForResult(page);
   await captureScreen(page, "import-result");
 });
 
@@ -64,6 +68,9 @@ test("free import", async ({ page }) => {
   await openImport(page);
   await chooseFile(page, "support.yml", ESPANSO_FILE);
   await captureScreen(page, "import-free");
+  await pressSubmit(page, 2);
+  await waitForResult(page);
+  await captureScreen(page, "import-free-result");
 });
 
 test("spreadsheet", async ({ page }) => {
@@ -87,6 +94,19 @@ test("refused file", async ({ page }) => {
   await openImport(page);
   await chooseFile(page, "replies.csv", [0xff, 0xfe, 0x61, 0x00]);
   await captureScreen(page, "import-refused");
+});
+
+test("reading a file", async ({ page }) => {
+  await openApp(page);
+  await openImport(page);
+  // Parsing starts from a timer, so a paused clock holds this state.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 1000);
+  await chooseFile(page, "support.yml", ESPANSO_FILE);
+  await page
+    .getByText(await translate(page, "importExport:preview.reading"))
+    .waitFor();
+  await captureScreen(page, "import-reading");
 });
 
 test("large import", async ({ page }) => {

@@ -7,12 +7,12 @@ import { StackScreen } from "@/common/components/StackScreen";
 import { useServices } from "@/common/services/useServices";
 import { FreeLimitError } from "@/features/Premium/domain/freeLimits";
 
+import { listOmittedSnippets } from "../domain/buildSelection";
 import type { ColumnMapping } from "../domain/sourceFile";
-import type { CompletedImport } from "../services/importService";
 import type { FilePreview } from "../services/previewFile";
 import { useImportChoices } from "../services/useImportChoices";
 import { ActionBar } from "./ActionBar";
-import { ImportResult } from "./ImportResult";
+import { type ImportOutcome, ImportResult } from "./ImportResult";
 import { PreviewList } from "./PreviewList";
 import { type ImportJob, ProgressDialog } from "./ProgressDialog";
 
@@ -30,7 +30,7 @@ export function ImportFlow({
   const { feedback, importer } = useServices();
   const choices = useImportChoices(preview);
   const [job, setJob] = useState<ImportJob | null>(null);
-  const [completed, setCompleted] = useState<CompletedImport | null>(null);
+  const [outcome, setOutcome] = useState<ImportOutcome | null>(null);
 
   const startImport = (): void =>
     feedback.runAction(async () => {
@@ -38,12 +38,20 @@ export function ImportFlow({
       const progress = createStore(() => 0);
       setJob({ controller, progress });
       try {
-        const result = await importer.importSelection(choices.getSelection(), {
-          signal: controller.signal,
-          onProgress: (fraction) => progress.setState(fraction),
-        });
-        setCompleted(result);
-        if (!result) feedback.showMessage(t("preview.canceled"));
+        const selection = choices.getSelection();
+        const completed = await importer.importSelection(
+          choices.getSelection(),
+          {
+            signal: controller.signal,
+            onProgress: (fraction) => progress.setState(fraction),
+          },
+        );
+        if (completed)
+          setOutcome({
+            ...completed,
+            omitted: listOmittedSnippets(preview, selection),
+          });
+        else feedback.showMessage(t("preview.canceled"));
       } catch (error) {
         if (!(error instanceof FreeLimitError)) throw error;
         choices.openPaywall();
@@ -60,17 +68,8 @@ export function ImportFlow({
       : t("preview.nothingToImport");
   };
 
-  if (completed) {
-    const totalCount = preview.added.length + preview.conflicts.length;
-    return (
-      <ImportResult
-        completed={completed}
-        unselectedCount={totalCount - completed.triggerCount}
-        skipped={preview.skipped}
-        onUndone={() => setCompleted(null)}
-      />
-    );
-  }
+  if (outcome)
+    return <ImportResult outcome={outcome} onUndone={() => setOutcome(null)} />;
 
   return (
     <StackScreen title={t("preview.title")}>

@@ -15,17 +15,17 @@ import { ActionBar } from "./ActionBar";
 import { listStyles } from "./listStyles";
 import { SkippedCard } from "./SkippedCard";
 
+export interface ImportOutcome extends CompletedImport {
+  omitted: readonly SkippedSnippet[];
+}
+
 interface ImportResultProps {
-  completed: CompletedImport;
-  unselectedCount: number;
-  skipped: readonly SkippedSnippet[];
+  outcome: ImportOutcome;
   onUndone: () => void;
 }
 
 export function ImportResult({
-  completed: { triggerCount, variableCount, undoImport },
-  unselectedCount,
-  skipped,
+  outcome: { triggerCount, variableCount, undoImport, omitted },
   onUndone,
 }: ImportResultProps): ReactNode {
   const { t, i18n } = useTranslation(["importExport", "common"]);
@@ -49,19 +49,15 @@ export function ImportResult({
           ? t("preview.result.triggers", { count: triggerCount })
           : t("preview.result.variables", { count: variableCount })
       }
-      message={
-        unselectedCount > 0
-          ? t("preview.result.leftOut", { count: unselectedCount })
-          : t("preview.result.ready")
-      }
+      message={t("preview.result.ready")}
     />
   );
-  const skippedHeader = (
+  const omittedHeader = (
     <View>
       {summary}
       <Section
-        title={t("preview.tabs.skipped")}
-        detail={skipped.length.toLocaleString(i18n.language)}
+        title={t("preview.result.omitted")}
+        detail={omitted.length.toLocaleString(i18n.language)}
       >
         {null}
       </Section>
@@ -71,9 +67,9 @@ export function ImportResult({
   return (
     <StackScreen title={t("preview.result.title")}>
       <FlatList
-        data={skipped}
+        data={omitted}
         renderItem={({ item }) => <SkippedCard snippet={item} />}
-        ListHeaderComponent={skipped.length > 0 ? skippedHeader : undefined}
+        ListHeaderComponent={omitted.length > 0 ? omittedHeader : undefined}
         ListEmptyComponent={summary}
         contentContainerStyle={listStyles.content}
       />

@@ -24,6 +24,8 @@ const REASON_ICONS: Partial<Record<SkipReason, IconName>> = {
   date: "calendar-outline",
   otherFile: "file-outline",
   alreadyImported: "check",
+  keptStored: "call-split",
+  needsPremium: "crown-outline",
 };
 
 function getExcerpt(text: string): string {

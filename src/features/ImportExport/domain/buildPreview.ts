@@ -9,7 +9,12 @@ import {
   truncateCategoryName,
 } from "./importedTrigger";
 import { mergeVariables } from "./mergeVariables";
-import type { SkippedSnippet, SourceFile, SourceVariable } from "./sourceFile";
+import type {
+  SkippedSnippet,
+  SkipReason,
+  SourceFile,
+  SourceVariable,
+} from "./sourceFile";
 
 export interface Conflict {
   imported: ImportedTrigger;
@@ -31,6 +36,17 @@ export interface ImportPreview {
   categories: string[];
 }
 
+export function createSkippedSnippet(
+  { keyword, entries }: ImportedTrigger,
+  reason: SkipReason,
+): SkippedSnippet {
+  return {
+    keyword,
+    sourceText: entries.map(getEntryValue).join(" · "),
+    reason,
+  };
+}
+
 export function buildPreview(
   source: SourceFile,
   state: LibraryState,
@@ -49,15 +65,12 @@ export function buildPreview(
   const added: ImportedTrigger[] = [];
   const conflicts: Conflict[] = [];
   for (const imported of triggers.values()) {
-    const { keyword, normalizedKeyword, entries } = imported;
+    const { normalizedKeyword, entries } = imported;
     const stored = state.triggersByNormalizedKeyword.get(normalizedKeyword);
     if (!stored) added.push(imported);
     else if (findNewEntries(entries, stored).length > 0)
       conflicts.push({ imported, stored });
-    else {
-      const sourceText = entries.map(getEntryValue).join(" · ");
-      skipped.push({ keyword, sourceText, reason: "alreadyImported" });
-    }
+    else skipped.push(createSkippedSnippet(imported, "alreadyImported"));
   }
 
   const categories = source.categories?.map(truncateCategoryName) ?? [];

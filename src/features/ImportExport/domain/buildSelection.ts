@@ -1,7 +1,8 @@
-import type { ImportPreview } from "./buildPreview";
+import { createSkippedSnippet, type ImportPreview } from "./buildPreview";
 import type { ConflictResolution, ImportedTrigger } from "./importedTrigger";
 import { inlineNesting } from "./inlineNesting";
 import type { ImportSelection } from "./planImport";
+import type { SkippedSnippet } from "./sourceFile";
 
 /** `selectedTriggers` are those of `preview.added` that the user keeps. */
 export function buildSelection(
@@ -28,4 +29,26 @@ export function buildSelection(
     variables: preview.variables,
     categories: preview.categories,
   };
+}
+
+/** Everything in the file that importing `selection` leaves out. */
+export function listOmittedSnippets(
+  { added, conflicts, skipped }: ImportPreview,
+  selection: ImportSelection,
+): SkippedSnippet[] {
+  const selectedKeywords = new Set(
+    selection.triggers.map(({ normalizedKeyword }) => normalizedKeyword),
+  );
+  const isOmitted = ({ normalizedKeyword }: ImportedTrigger): boolean =>
+    !selectedKeywords.has(normalizedKeyword);
+  return [
+    ...conflicts
+      .filter(({ imported }) => isOmitted(imported))
+      .map(({ imported }) => createSkippedSnippet(imported, "keptStored")),
+    ...skipped,
+    // Only a free user can leave an added trigger out.
+    ...added
+      .filter(isOmitted)
+      .map((trigger) => createSkippedSnippet(trigger, "needsPremium")),
+  ];
 }

@@ -32,7 +32,9 @@ export type SkipReason =
   | "nestedSkipped"
   | "nestedMissing"
   | "otherFile"
-  | "alreadyImported";
+  | "alreadyImported"
+  | "keptStored"
+  | "needsPremium";
 
 /** The content of an entry. `text` is a template. */
 export type ImportedContent =

@@ -8,6 +8,7 @@ import {
   createTestServices,
   setPremium,
 } from "../../../../dev/testing/createTestServices";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
 
 const FIVE_ROWS = "a,One\nb,Two\nc,Three\nd,Four\ne,Five";
@@ -15,15 +16,13 @@ const FIVE_ROWS = "a,One\nb,Two\nc,Three\nd,Four\ne,Five";
 let services;
 
 async function pressControl(role, name) {
-  await userEvent.press(
-    await screen.findByRole(role, { name }, { timeout: 10_000 }),
-  );
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function openImport({ premium = true, triggers = [] } = {}) {
   services = await createTestServices({ premium });
   await renderApp(services);
-  await pressControl("button", "Import from another app");
+  await pressButton("Import from another app");
   await act(() => addTriggers(services, triggers));
 }
 
@@ -34,7 +33,7 @@ async function chooseFile(content, buttonName = "Choose file") {
     new TextEncoder().encode(content),
   );
   services.platform.device.store.setState({ pickedFile });
-  await pressControl("button", buttonName);
+  await pressButton(buttonName);
 }
 
 function listStoredTriggers() {
@@ -62,26 +61,26 @@ it("applies the resolution chosen for a conflict", async () => {
   await openImport({ triggers: [buildTrigger("::a", ["Old"])] });
   await chooseFile("a,New");
   await pressControl("radio", "Add as entry");
-  await pressControl("button", "Import 1 trigger");
+  await pressButton("Import 1 trigger");
   expect(listStoredTriggers()).toEqual(["::a Old New"]);
 });
 
 it("imports with the columns that the user chose", async () => {
   await openImport();
   await chooseFile("Hello,hi");
-  await pressControl("button", "Change columns");
+  await pressButton("Change columns");
   await userEvent.press(screen.getAllByRole("radio", { name: "B · hi" })[0]);
   await userEvent.press(screen.getAllByRole("radio", { name: "A · Hello" })[1]);
-  await pressControl("button", "Apply");
-  await pressControl("button", "Import 1 trigger");
+  await pressButton("Apply");
+  await pressButton("Import 1 trigger");
   expect(listStoredTriggers()).toEqual(["::hi Hello"]);
 });
 
 it("undoes a completed import", async () => {
   await openImport();
   await chooseFile(FIVE_ROWS);
-  await pressControl("button", "Import 5 triggers");
-  await pressControl("button", "Undo import");
+  await pressButton("Import 5 triggers");
+  await pressButton("Undo import");
   expect(listStoredTriggers()).toEqual([]);
 });
 
@@ -105,8 +104,22 @@ it("imports the triggers that a free user checked", async () => {
   await chooseFile(FIVE_ROWS);
   await pressControl("checkbox", /::a/);
   await pressControl("checkbox", /::e/);
-  await pressControl("button", "Import 3 triggers");
+  await pressButton("Import 3 triggers");
   expect(listStoredTriggers()).toEqual(["::b Two", "::c Three", "::e Five"]);
+});
+
+it("names the triggers that the free plan left out", async () => {
+  await openImport({ premium: false });
+  await chooseFile("a,One\nb,Two\nc,Three\nd,Four");
+  await pressButton("Import 3 triggers");
+  expect(screen.getByText(/Not on the free plan/)).toBeOnTheScreen();
+});
+
+it("names a conflict that was skipped", async () => {
+  await openImport({ triggers: [buildTrigger("::a", ["Old"])] });
+  await chooseFile("a,New\nb,Two");
+  await pressButton("Import 1 trigger");
+  expect(screen.getByText("You kept your own version")).toBeOnTheScreen();
 });
 
 it("marks a trigger that needs premium", async () => {

@@ -70,10 +70,7 @@ export const previewTranslations = defineTranslations({
       variables_one: "{{count}} variable imported",
       variables_other: "{{count, number}} variables imported",
       ready: "Ready to type in any app.",
-      leftOut_one:
-        "{{count}} trigger was not selected. Import this file again to add it.",
-      leftOut_other:
-        "{{count, number}} triggers were not selected. Import this file again to add them.",
+      omitted: "Not imported",
       undo: "Undo import",
       undone: "Import undone",
     },
@@ -146,10 +143,7 @@ export const previewTranslations = defineTranslations({
       variables_one: "{{count}} variable importada",
       variables_other: "{{count, number}} variables importadas",
       ready: "Ya puedes escribir con ellos en cualquier app.",
-      leftOut_one:
-        "{{count}} atajo no se seleccionó. Importa de nuevo este archivo para añadirlo.",
-      leftOut_other:
-        "{{count, number}} atajos no se seleccionaron. Importa de nuevo este archivo para añadirlos.",
+      omitted: "Sin importar",
       undo: "Deshacer importación",
       undone: "Importación deshecha",
     },

@@ -30,6 +30,8 @@ export const skipReasonTranslations = defineTranslations<
     nestedMissing: "Includes a snippet from another file: import that first",
     otherFile: "Is a separate file: import it too",
     alreadyImported: "Already in your library",
+    keptStored: "You kept your own version",
+    needsPremium: "Not on the free plan: import it again with Premium",
   },
   es: {
     shell: "Ejecuta un comando",
@@ -56,5 +58,7 @@ export const skipReasonTranslations = defineTranslations<
     nestedMissing: "Incluye un texto de otro archivo: impórtalo antes",
     otherFile: "Es un archivo aparte: impórtalo también",
     alreadyImported: "Ya está en tu biblioteca",
+    keptStored: "Conservaste tu versión",
+    needsPremium: "Fuera del plan gratis: impórtalo de nuevo con Premium",
   },
 });
