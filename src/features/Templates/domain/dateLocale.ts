@@ -7,11 +7,21 @@ type NameWidth = "narrow" | "short" | "long";
 
 /** With `timeStyle`, Hermes on Android prints `24:05` after midnight. */
 export function getShortTimeOptions({
+  languageTag,
   uses24HourClock,
 }: DeviceLocale): Intl.DateTimeFormatOptions {
-  return uses24HourClock
-    ? { hour: "2-digit", minute: "2-digit", hourCycle: "h23" }
-    : { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
+  if (!uses24HourClock)
+    return { hour: "numeric", minute: "2-digit", hourCycle: "h12" };
+
+  // The short format is `09:00` in German and `9:00` in Spanish.
+  const hasLeadingZero = new Intl.DateTimeFormat(languageTag, {
+    timeStyle: "short",
+    hourCycle: "h23",
+  })
+    .formatToParts(new Date(2000, 0, 1, 9))
+    .some(({ type, value }) => type === "hour" && value.length === 2);
+  const hour = hasLeadingZero ? "2-digit" : "numeric";
+  return { hour, minute: "2-digit", hourCycle: "h23" };
 }
 
 function getNameWidth(width: string | undefined): NameWidth {

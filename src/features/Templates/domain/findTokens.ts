@@ -2,7 +2,7 @@ import { isValidDatePattern } from "./datePattern";
 import type { OffsetUnit, TokenSegment } from "./segments";
 import { VARIABLE_NAME_SOURCE } from "./variable";
 
-const DATE_SOURCE = String.raw`\{(date|time)(?:([+-]\d{1,4})([mhdwMy]))?(?::([^{}\n]+))?\}`;
+const DATE_SOURCE = String.raw`\{(date|time)(?:([+-]\d{1,5})([mhdwMy]))?(?::([^{}\n]+))?\}`;
 const TOKEN_SOURCE = [
   DATE_SOURCE,
   String.raw`\{var:(${VARIABLE_NAME_SOURCE})\}`,
