@@ -7,8 +7,9 @@ import {
 } from "./keywordIndex";
 import type { TextChange } from "./textChange";
 
-// A web editor stores a space at the end of a line as a no-break space.
-const SPACES = [" ", "\u00a0"];
+// A web editor stores a space at the end of a line as a no-break space, and a
+// Japanese or Chinese keyboard types an ideographic one.
+const SPACES = [" ", "\u00a0", "\u3000"];
 
 /** Returns `waitingMatch` when `change` inserts text after it that no keyword continues with. */
 function resolveWaitingMatch(
