@@ -50,6 +50,8 @@ export function createInAppEditor(
     start: initialText.length,
     end: initialText.length,
   };
+  /** Android follows a change with a selection event that repeats its caret. */
+  let changeCaretIndex: number | undefined;
 
   const setOverlay = (
     kind: OverlayKind,
@@ -109,21 +111,23 @@ export function createInAppEditor(
         selectionStart: selection.start,
         selectionEnd: selection.end,
       }),
-    applyEdit: ({
+    applyEdit: async ({
       expectedText,
       startIndex,
       endIndex,
       replacement,
       caretIndex,
     }) => {
-      if (store.getState().text !== expectedText)
-        return Promise.resolve("textMismatch");
+      // Android can deliver several input events at once, such as a word and its
+      // space. Those that follow the keyword would overwrite an immediate edit.
+      await Promise.resolve();
+      if (store.getState().text !== expectedText) return "textMismatch";
       replaceRange(
         { start: startIndex, end: endIndex },
         replacement,
         caretIndex,
       );
-      return Promise.resolve("dispatched");
+      return "dispatched";
     },
     focusField: () => Promise.resolve(true),
     showOverlay: (model) => {
@@ -155,16 +159,22 @@ export function createInAppEditor(
         caretIndex ??
         Math.max(0, selection.end + text.length - beforeText.length);
       selection = { start: selectedIndex, end: selectedIndex };
+      changeCaretIndex = caretIndex;
       store.setState({ text, requestedSelection: undefined });
       emitTextChange(beforeText, text, caretIndex);
     },
     reportSelectionChange: (reportedSelection) => {
+      const { start, end } = reportedSelection;
+      const isRepeated = start === changeCaretIndex && end === changeCaretIndex;
+      changeCaretIndex = undefined;
+      // An edit may have moved the caret since that change.
+      if (isRepeated) return;
       selection = reportedSelection;
       store.setState({ requestedSelection: undefined });
       events.emit("onSelectionChanged", {
         fieldId: FIELD_ID,
-        selectionStart: selection.start,
-        selectionEnd: selection.end,
+        selectionStart: start,
+        selectionEnd: end,
       });
     },
     insertText: (text) =>
