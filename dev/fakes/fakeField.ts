@@ -1,3 +1,4 @@
+import { computeDifference } from "@/features/Expansion/domain/textChange";
 import type { Clock } from "@/platform/clock";
 import type {
   EditRequest,
@@ -12,6 +13,8 @@ const LATE_ECHO_DELAY_MS = 450;
 export interface EditorBehavior {
   /** Reports the whole word before the caret as replaced, then as unchanged. */
   composesWords?: boolean;
+  /** Like Chrome, derives the reported range from the common prefix and suffix. */
+  derivesIndexes?: boolean;
   /** How the editor reports an edit that the engine made. */
   echo?: "once" | "late" | "twice" | "never";
   dropsNewlines?: boolean;
@@ -56,6 +59,20 @@ export interface FakeEditor {
   applyEdit: (request: EditRequest) => Promise<EditResult>;
 }
 
+function deriveIndexes({ beforeText, text }: ReportedChange): ReportedChange {
+  const { startIndex, removedText, insertedText } = computeDifference(
+    beforeText,
+    text,
+  );
+  return {
+    beforeText,
+    text,
+    fromIndex: startIndex,
+    addedCount: insertedText.length,
+    removedCount: removedText.length,
+  };
+}
+
 export function createFakeEditor({
   clock,
   behavior,
@@ -70,7 +87,7 @@ export function createFakeEditor({
 
   const reportChange = (change: ReportedChange): void => {
     onTextChanged({
-      ...change,
+      ...(behavior.derivesIndexes ? deriveIndexes(change) : change),
       beforeText: change.beforeText || hint,
       text: change.text || hint,
     });

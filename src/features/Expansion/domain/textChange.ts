@@ -112,3 +112,26 @@ export function computeTextChange(
   const startIndex = fromIndex + difference.startIndex;
   return { ...difference, startIndex, beforeText, text, caretIndex };
 }
+
+/**
+ * An editor that derives indexes from the texts reports an insertion too far on when
+ * the same characters follow the caret. Moves it back to `previousCaretIndex`.
+ */
+export function alignWithCaret(
+  change: TextChange,
+  previousCaretIndex: number,
+): TextChange {
+  const { beforeText, text, startIndex, removedText, insertedText } = change;
+  const caretIndex = previousCaretIndex + insertedText.length;
+  const isMisplaced =
+    removedText === "" &&
+    previousCaretIndex < startIndex &&
+    text.slice(caretIndex) === beforeText.slice(previousCaretIndex);
+  if (!isMisplaced) return change;
+  return {
+    ...change,
+    startIndex: previousCaretIndex,
+    insertedText: text.slice(previousCaretIndex, caretIndex),
+    caretIndex,
+  };
+}

@@ -5,7 +5,11 @@ import type {
 
 import { createTarget } from "../domain/edit";
 import { matchChange } from "../domain/matchChange";
-import { computeTextChange, type TextChange } from "../domain/textChange";
+import {
+  alignWithCaret,
+  computeTextChange,
+  type TextChange,
+} from "../domain/textChange";
 import { isUndoBackspace, updateRestoredRange } from "../domain/undo";
 import { runHandler } from "./engineServices";
 import { type Engine, enterState, IDLE, NO_FIELD } from "./engineState";
@@ -63,13 +67,14 @@ export async function handleTextChanged(
   if (event.fieldId !== engine.field.fieldId) {
     closeList(engine);
     const { fieldId, beforeText } = event;
-    engine.field = { ...NO_FIELD, fieldId, text: beforeText };
+    const caretIndex = beforeText.length;
+    engine.field = { ...NO_FIELD, fieldId, text: beforeText, caretIndex };
   }
   const change = computeTextChange(event, engine.field.text);
   // Echoes of the engine's own edits end here, as do reports of no change.
   if (change.text === engine.field.text || change.text === change.beforeText)
     return;
-  return handleChange(engine, change);
+  return handleChange(engine, alignWithCaret(change, engine.field.caretIndex));
 }
 
 export function handleSelectionChanged(

@@ -47,6 +47,18 @@ describe("editing a field", () => {
     expect(test.getField()).toBe("Thank you, A‸");
   });
 
+  it("expands before an equal character in an editor that derives indexes", async () => {
+    const test = await startWithEditor(
+      { derivesIndexes: true },
+      "Thanks ",
+      "‸yes",
+    );
+
+    await test.typeText("::ty");
+
+    expect(test.getField()).toBe("Thanks ‸yes");
+  });
+
   it("restores text that a late setText overwrote", async () => {
     const test = await startWithEditor({
       lacksInputConnection: true,
