@@ -20,6 +20,7 @@ export interface EditPlan {
 }
 
 export interface Edit {
+  target: EditTarget;
   request: Omit<EditRequest, "method">;
   /** The whole field after the edit. */
   resultText: string;
@@ -74,6 +75,14 @@ export function rebaseTarget(
   };
 }
 
+/** What `text` holds at the caret of `target`, beyond its trailing text. */
+export function getTypedText(target: EditTarget, text: string): string {
+  const trailingText = rebaseTarget(target, text)?.trailingText ?? "";
+  return trailingText.startsWith(target.trailingText)
+    ? trailingText.slice(target.trailingText.length)
+    : "";
+}
+
 function mapCaretIndex(target: EditTarget, replacement: RenderedText): number {
   const { startIndex, endIndex, trailingText, caretIndex } = target;
   const { text, cursorIndex } = replacement;
@@ -95,6 +104,7 @@ export function buildEdit({ target, replacement: rendered }: EditPlan): Edit {
     movedText +
     rendered.text.slice(cursorIndex);
   return {
+    target,
     request: {
       fieldId,
       expectedText: text,
@@ -119,12 +129,12 @@ export function isEditResult(
 ): boolean {
   if (text === resultText) return true;
   const difference = computeDifference(previousText, text);
-  return (
-    difference.insertedText !== "" &&
-    !isKeystroke(difference) &&
-    difference.startIndex <=
-      computeDifference(request.expectedText, resultText).startIndex
-  );
+  if (difference.insertedText === "" || isKeystroke(difference)) return false;
+  // An edit that only inserts resembles a committed word, unless it was truncated.
+  return request.startIndex === request.endIndex
+    ? difference.removedText !== "" && resultText.startsWith(text)
+    : difference.startIndex <=
+        computeDifference(request.expectedText, resultText).startIndex;
 }
 
 /** The caret in `text`, which is the result of `edit` as the editor altered it. */

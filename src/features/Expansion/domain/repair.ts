@@ -4,19 +4,25 @@ import {
   createTarget,
   type Edit,
   type EditPlan,
+  type EditTarget,
   type FieldContent,
+  getTypedText,
+  rebaseTarget,
 } from "./edit";
+import { computeDifference, type TextDifference } from "./textChange";
 
 function removeNewlines(text: string): string {
   return text.replace(/\n/g, "");
 }
 
 /** A length limit cuts the end off a whole-field write, which may be the user's text. */
-function planTruncationRepair(
+export function planTruncationRepair(
   { request, resultText }: Edit,
-  { text }: FieldContent,
+  text: string,
+  overwrittenText = "",
 ): EditPlan | null {
-  const textAfter = request.expectedText.slice(request.endIndex);
+  const textAfter =
+    overwrittenText + request.expectedText.slice(request.endIndex);
   const [actual, requested] = [
     removeNewlines(text),
     removeNewlines(resultText),
@@ -34,24 +40,58 @@ function planTruncationRepair(
     target: createTarget(field, startIndex, text.length),
     replacement: {
       text: textAfter,
-      cursorIndex: Math.max(0, request.caretIndex - replacementEndIndex),
+      cursorIndex:
+        overwrittenText.length +
+        Math.max(0, request.caretIndex - replacementEndIndex),
     },
   };
 }
 
-/**
- * The edit that brings back the user's text that `edit` displaced; null when none
- * is missing. `overwrittenText` was typed before the editor applied `edit` late.
- */
-export function planRepair(
-  edit: Edit,
+/** Locates in `result` the user's change from `target.text` to `userText`. */
+function locateUserChange(
+  target: EditTarget,
+  userText: string,
   result: FieldContent,
-  overwrittenText: string,
-): EditPlan | null {
-  if (overwrittenText === "") return planTruncationRepair(edit, result);
-  const field = { ...result, fieldId: edit.request.fieldId };
+): TextDifference {
+  // With its range changed, the edit is reverted as a whole.
+  if (!rebaseTarget(target, userText))
+    return computeDifference(result.text, userText);
+
+  const typedText = getTypedText(target, userText);
+  if (typedText !== "")
+    return {
+      startIndex: result.caretIndex,
+      removedText: "",
+      insertedText: typedText,
+    };
+
+  const change = computeDifference(target.text, userText);
+  const offset =
+    change.startIndex >= target.endIndex
+      ? result.text.length - target.text.length
+      : 0;
+  return { ...change, startIndex: change.startIndex + offset };
+}
+
+/** The edit that repeats what the user did to `target` before a late `setText` overwrote it. */
+export function planOverwriteRepair(
+  target: EditTarget,
+  userText: string,
+  result: FieldContent,
+): EditPlan {
+  const { startIndex, removedText, insertedText } = locateUserChange(
+    target,
+    userText,
+    result,
+  );
+  const endIndex = startIndex + removedText.length;
+  const field = {
+    fieldId: target.fieldId,
+    text: result.text,
+    caretIndex: endIndex,
+  };
   return {
-    target: createTarget(field, result.caretIndex, result.caretIndex),
-    replacement: { text: overwrittenText, cursorIndex: null },
+    target: createTarget(field, startIndex, endIndex),
+    replacement: { text: insertedText, cursorIndex: null },
   };
 }

@@ -6,6 +6,8 @@ import type { TextChange } from "../domain/textChange";
 export interface EventBacklog {
   /** Oldest first. The edit removes those that it accounts for. */
   events: TextChangedEvent[];
+  /** Those that it has removed, oldest first. */
+  removedEvents: TextChangedEvent[];
   /** The user's last change among the removed events. */
   lastUserChange: TextChange | null;
   lostFieldIds: Set<number>;
@@ -16,6 +18,7 @@ export interface EventBacklog {
 export function createEventBacklog(): EventBacklog {
   return {
     events: [],
+    removedEvents: [],
     lastUserChange: null,
     lostFieldIds: new Set(),
     notifyWaiter: () => undefined,
@@ -24,11 +27,12 @@ export function createEventBacklog(): EventBacklog {
 
 /** Yields the leading events of `fieldId`, removing each one as it does. */
 export function* takeEvents(
-  { events }: EventBacklog,
+  { events, removedEvents }: EventBacklog,
   fieldId: number,
 ): Generator<TextChangedEvent> {
   for (let event = events[0]; event?.fieldId === fieldId; event = events[0]) {
     events.shift();
+    removedEvents.push(event);
     yield event;
   }
 }

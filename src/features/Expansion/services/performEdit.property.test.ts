@@ -16,12 +16,14 @@ const SETTLE_DURATION_MS = 30_000;
 const EDITORS = {
   "behaves well": {},
   "composes whole words": { composesWords: true },
+  "derives indexes from the texts": { derivesIndexes: true },
   "echoes late": { echo: "late" },
   "echoes twice": { echo: "twice" },
   "never echoes": { echo: "never" },
   "drops newlines": { dropsNewlines: true },
   truncates: { maxLength: 24 },
   "reports its hint as text": { hint: "Message" },
+  "applies setText late": { setTextDelayMs: 400 },
   "ignores edits": { ignoresEdits: true },
 };
 

@@ -7,11 +7,13 @@ import {
   type EditTarget,
   type FieldContent,
   findResultCaretIndex,
+  getTypedText,
   rebaseTarget,
 } from "../domain/edit";
-import { planRepair } from "../domain/repair";
+import { planOverwriteRepair, planTruncationRepair } from "../domain/repair";
 import { computeTextChange } from "../domain/textChange";
 import { recordUserChange, takeEvents } from "./eventBacklog";
+import type { AppliedEdit } from "./resultDetector";
 import { type EditContext, verifyEdit } from "./verifyEdit";
 
 const EDIT_METHODS: readonly EditMethod[] = ["inputConnection", "setText"];
@@ -59,23 +61,29 @@ async function readCurrentText(
   return snapshot.text;
 }
 
-/** Accepts `text` as the result of `edit`, once it holds all of the user's own text. */
+/** The field after `edit`, once it holds again what `edit` displaced of `userText`. */
 async function acceptResult(
   context: EditContext,
   edit: Edit,
-  text: string,
-  overwrittenText: string,
-): Promise<FieldContent> {
+  { text, userText }: AppliedEdit,
+): Promise<FieldContent & { typedText?: string }> {
+  const { target } = edit;
   const result = { text, caretIndex: findResultCaretIndex(edit, text) };
-  const repair = planRepair(edit, result, overwrittenText);
+  const wasLate = userText !== target.text;
+  const repair =
+    planTruncationRepair(edit, text, getTypedText(target, userText)) ??
+    (wasLate ? planOverwriteRepair(target, userText, result) : null);
   if (repair) {
-    const outcome = await performEdit(context, repair);
+    const outcome = await performEdit(
+      wasLate ? { lateResultText: text, ...context } : context,
+      repair,
+    );
     return outcome.status === "applied" ? outcome : result;
   }
   if (text === edit.resultText) return result;
 
   // An editor that alters the text also decides where the caret ends.
-  const snapshot = await context.editor.readField(edit.request.fieldId);
+  const snapshot = await context.editor.readField(target.fieldId);
   return snapshot?.text === text && snapshot.selectionEnd >= 0
     ? { text, caretIndex: snapshot.selectionEnd }
     : result;
@@ -105,29 +113,26 @@ export async function performEdit(
       continue;
     }
     if (result === "dispatched") {
-      const verification = await verifyEdit(context, target, edit);
+      const verification = await verifyEdit(context, edit, method);
       if (verification.status === "fieldLost") break;
       if (verification.status === "applied") {
-        const { text, overwrittenText } = verification;
-        const content = await acceptResult(
-          context,
-          edit,
-          text,
-          overwrittenText,
-        );
-        const typedText =
-          target.trailingText.slice(initialTarget.trailingText.length) +
-          overwrittenText;
-        const wasInterrupted = target !== initialTarget || typedText !== "";
+        const { userText } = verification;
+        // An input connection replaces only the range, and so displaces nothing.
+        const content = await acceptResult(context, edit, {
+          ...verification,
+          userText: method === "setText" ? userText : target.text,
+        });
+        if (!rebaseTarget(target, userText)) return { status: "canceled" };
         return {
           ...content,
           status: "applied",
           editedAt,
-          wasInterrupted,
-          typedText,
+          wasInterrupted: userText !== initialTarget.text,
+          typedText:
+            getTypedText(initialTarget, userText) + (content.typedText ?? ""),
         };
       }
-      methods.shift();
+      if (verification.status === "notApplied") methods.shift();
     }
 
     const text = await readCurrentText(context, target);
