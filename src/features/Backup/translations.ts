@@ -1,6 +1,6 @@
 import { defineTranslations } from "@/common/i18n/defineTranslations";
 
-import { en } from "./locales/en";
-import { es } from "./locales/es";
+import { en } from "./translations/en";
+import { es } from "./translations/es";
 
 export const backupTranslations = defineTranslations({ en, es });
