@@ -115,6 +115,16 @@ export async function readUserData(services: TestServices): Promise<unknown> {
   });
 }
 
+/** Changes the network when an upload starts, after the request that precedes it. */
+export function setUploadConditions(
+  { backup, network }: BackupDevice,
+  conditions: Partial<ReturnType<FakeFileTransfer["store"]["getState"]>>,
+): void {
+  backup.store.subscribe(({ progress }) => {
+    if (progress?.stage === "uploading") network.store.setState(conditions);
+  });
+}
+
 export async function createCloudBackup({
   backup,
 }: TestServices): Promise<StoredBackup> {

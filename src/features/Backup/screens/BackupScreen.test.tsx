@@ -5,6 +5,7 @@ import {
   createCloudBackup,
   createEmptyDevice,
   createFilledDevice,
+  setUploadConditions,
 } from "../../../../dev/testing/backupSupport";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
 import { renderApp } from "../../../../dev/testing/renderApp";
@@ -69,7 +70,7 @@ describe("backing up", () => {
   it("shows progress, and closes it on Cancel", async () => {
     const device = await createDeviceWithBackups(0);
     await openBackupScreen(device);
-    device.network.store.setState({ chunkDelayMs: 1000 });
+    setUploadConditions(device, { chunkDelayMs: 1000 });
 
     await pressButton("Back up now");
     await findText("Uploading");

@@ -45,7 +45,7 @@ interface TransferOptions {
 /** Each call rejects with a `BackupError`. */
 export interface BackupApi {
   /** Newest first. */
-  listBackups: () => Promise<StoredBackup[]>;
+  listBackups: (options?: TransferOptions) => Promise<StoredBackup[]>;
   uploadBackup: (parts: FilePart[], options?: TransferOptions) => Promise<void>;
   downloadBackup: (
     backupId: string,
@@ -118,10 +118,11 @@ export function createBackupApi(
   };
 
   return {
-    listBackups: async () => {
+    listBackups: async (options) => {
       const response = await callRoute(
         { method: "GET", url: backupsUrl, successStatus: 200 },
         fileTransfer.sendRequest,
+        options,
       );
       const backups = backupListSchema.safeParse(parseBody(response)).data;
       if (!backups)

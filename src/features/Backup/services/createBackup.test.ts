@@ -8,6 +8,7 @@ import {
   exportArchive,
   readUserData,
   restoreArchive,
+  setUploadConditions,
   storeFile,
 } from "../../../../dev/testing/backupSupport";
 import {
@@ -52,15 +53,16 @@ describe("a cloud backup", () => {
 
   it("records no time when the upload fails", async () => {
     const device = await createFilledDevice();
-    device.network.store.setState({ failure: "disconnect" });
+    setUploadConditions(device, { failure: "disconnect" });
 
     await expect(createCloudBackup(device)).rejects.toThrow("offline");
     expect(getLastBackupAt(device)).toBeNull();
   });
 
   it("stores nothing when canceled during the upload", async () => {
-    const { backup, network, platform } = await createFilledDevice();
-    network.store.setState({ chunkDelayMs: 1000 });
+    const device = await createFilledDevice();
+    const { backup, network, platform } = device;
+    setUploadConditions(device, { chunkDelayMs: 1000 });
     const result = backup.createBackup("cloud");
     while (backup.store.getState().progress?.stage !== "uploading")
       await settlePendingWork();
@@ -93,6 +95,24 @@ describe("a cloud backup", () => {
     await addTriggers(device, [buildTrigger("::files", files)]);
 
     await expect(createCloudBackup(device)).rejects.toThrow("fileCount 2001");
+  });
+
+  it("refuses an eleventh backup before uploading it", async () => {
+    const device = await createFilledDevice();
+    for (let count = 0; count < 10; count += 1) await createCloudBackup(device);
+    const uploadFiles = jest.spyOn(device.network, "uploadFiles");
+
+    await expect(createCloudBackup(device)).rejects.toThrow("quotaExceeded");
+    expect(uploadFiles).not.toHaveBeenCalled();
+  });
+
+  it("reads no file while offline", async () => {
+    const { backup, platform } = await createFilledDevice();
+    platform.device.store.setState({ isOnline: false });
+    const readBytes = jest.spyOn(platform.fileSystem, "readBytes");
+
+    await expect(backup.createBackup("cloud")).rejects.toThrow("offline");
+    expect(readBytes).not.toHaveBeenCalled();
   });
 
   it("uploads once when started twice", async () => {

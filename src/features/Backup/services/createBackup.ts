@@ -4,6 +4,7 @@ import { joinUri } from "@/platform/fileSystem";
 
 import { countMissingFiles } from "../domain/archivedTriggers";
 import { BackupError } from "../domain/backupError";
+import { assertCloudQuota } from "../domain/cloudLimits";
 import type { BackupContext } from "./backupContext";
 import { type BackupSource, collectBackup } from "./collectBackup";
 import type { Operation } from "./operationRunner";
@@ -24,6 +25,11 @@ async function uploadBackup(
   const { account } = context;
   const code = await account.getOrCreateCode();
   const api = await account.createApi(code);
+  // Listing first finds a full quota, a refused receipt or a missing network
+  // before any file is encrypted and sent.
+  const storedBackups = await api.listBackups({ signal: operation.signal });
+  assertCloudQuota(storedBackups.length);
+
   const cipher = await account.createCipher(code);
   const parts = await writeEncryptedParts(context, operation, source, cipher);
   operation.startStage("uploading");
