@@ -8,6 +8,7 @@ import { Notice } from "@/common/components/Notice";
 import { SPACING } from "@/common/theme/metrics";
 
 import type { BackupSummary } from "../domain/storedBackup";
+import { SNAPSHOT_RETENTION_DAYS } from "../services/snapshots";
 import { useFormatDateTime } from "../services/useFormatDateTime";
 import { ConfirmDialog } from "./ConfirmDialog";
 
@@ -55,7 +56,9 @@ export function RestoreDialog({
           text={t("restore.missingFiles", { count: summary.missingFileCount })}
         />
       )}
-      <AppText color="secondaryText">{t("restore.confirmMessage")}</AppText>
+      <AppText color="secondaryText">
+        {t("restore.confirmMessage", { days: SNAPSHOT_RETENTION_DAYS })}
+      </AppText>
     </ConfirmDialog>
   );
 }

@@ -114,6 +114,9 @@ export async function restoreBackup(
   }
 
   const isFullyApplied = await applyRestoredData(context, archive.data);
+  await snapshots
+    .deleteExpiredSnapshots()
+    .catch(platform.crashReporter.reportError);
   // A snapshot is lost with the device, so it does not count as a backup.
   if (source.location !== "snapshot")
     await reminder.trackBackup()(archive.data.createdAt);

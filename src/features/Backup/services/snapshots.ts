@@ -7,6 +7,11 @@ import { collectBackup } from "./collectBackup";
 import type { Operation } from "./operationRunner";
 import { writeZipArchive } from "./writeArchive";
 
+// By age, not by count: a series of restores must not evict the snapshot of the
+// data that the user had before the first one.
+export const SNAPSHOT_RETENTION_DAYS = 30;
+const SNAPSHOT_RETENTION_MS = SNAPSHOT_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+
 /** Archives in the app's storage. An id is a file name: `<createdAt>-<uuid>.zip`. */
 export interface Snapshots {
   getSnapshotUri: (snapshotId: string) => string;
@@ -14,25 +19,30 @@ export interface Snapshots {
   /** Archives the current data, and resolves to the snapshot's id. */
   writeSnapshot: (operation: Operation) => Promise<string>;
   deleteSnapshot: (snapshotId: string) => Promise<void>;
+  deleteExpiredSnapshots: () => Promise<void>;
 }
 
 export function createSnapshots(dependencies: BackupDependencies): Snapshots {
-  const { fileSystem } = dependencies.platform;
+  const { clock, fileSystem } = dependencies.platform;
   const directoryUri = joinUri(fileSystem.storageDirectoryUri, "snapshots");
   const getSnapshotUri = (snapshotId: string): string =>
     joinUri(directoryUri, snapshotId);
+  const deleteSnapshot = (snapshotId: string): Promise<void> =>
+    fileSystem.deletePath(getSnapshotUri(snapshotId));
+  const listSnapshots = async (): Promise<StoredBackup[]> =>
+    Promise.all(
+      (await fileSystem.listDirectory(directoryUri)).map(async (id) => ({
+        location: "snapshot",
+        id,
+        createdAt: Number.parseInt(id, 10),
+        sizeBytes: (await fileSystem.getFileSize(getSnapshotUri(id))) ?? 0,
+      })),
+    );
 
   return {
     getSnapshotUri,
-    listSnapshots: async () =>
-      Promise.all(
-        (await fileSystem.listDirectory(directoryUri)).map(async (id) => ({
-          location: "snapshot",
-          id,
-          createdAt: Number.parseInt(id, 10),
-          sizeBytes: (await fileSystem.getFileSize(getSnapshotUri(id))) ?? 0,
-        })),
-      ),
+    listSnapshots,
+    deleteSnapshot,
     writeSnapshot: async (operation) => {
       const source = await collectBackup(dependencies);
       const snapshotId = `${source.data.createdAt}-${createId()}.zip`;
@@ -40,7 +50,11 @@ export function createSnapshots(dependencies: BackupDependencies): Snapshots {
       await writeZipArchive(dependencies, operation, source, archiveUri);
       return snapshotId;
     },
-    deleteSnapshot: (snapshotId) =>
-      fileSystem.deletePath(getSnapshotUri(snapshotId)),
+    deleteExpiredSnapshots: async () => {
+      for (const { id, createdAt } of await listSnapshots()) {
+        if (clock.getCurrentTime() - createdAt > SNAPSHOT_RETENTION_MS)
+          await deleteSnapshot(id);
+      }
+    },
   };
 }

@@ -48,7 +48,7 @@ export const en = {
     notes_one: "Note",
     notes_other: "Notes",
     confirmMessage:
-      "It replaces the triggers, notes, variables and settings on this phone. A snapshot of them is kept in your backup list, so you can go back.",
+      "It replaces the triggers, notes, variables and settings on this phone. A snapshot of them stays in your backup list for at least {{days}} days, so you can go back.",
     missingFiles_one: "1 file was missing when this backup was made.",
     missingFiles_other:
       "{{count}} files were missing when this backup was made.",

@@ -50,7 +50,7 @@ export const es: typeof en = {
     notes_one: "Nota",
     notes_other: "Notas",
     confirmMessage:
-      "Sustituye los atajos, notas, variables y ajustes de este teléfono. Quedará una instantánea en tu lista de copias, por si quieres volver atrás.",
+      "Sustituye los atajos, notas, variables y ajustes de este teléfono. Quedará una instantánea en tu lista de copias al menos {{days}} días, por si quieres volver atrás.",
     missingFiles_one: "Faltaba 1 archivo cuando se creó esta copia.",
     missingFiles_other:
       "Faltaban {{count}} archivos cuando se creó esta copia.",
