@@ -95,6 +95,19 @@ describe("a local archive", () => {
     expect(unzipArchive).not.toHaveBeenCalled();
   });
 
+  it("is not called damaged when storage fills up during the unzip", async () => {
+    const device = await createEmptyDevice();
+    const { fileSystem, archiver } = device.platform;
+    archiver.unzipArchive = async () => {
+      fileSystem.getAvailableBytes = async () => 0;
+      throw new Error("ENOSPC");
+    };
+
+    await expect(restoreArchive(device, archive)).rejects.toThrow(
+      "storageFull",
+    );
+  });
+
   it("is unreadable when the picked file is gone", async () => {
     const { backup } = await createEmptyDevice();
     const source = { location: "file", uri: "content://documents/gone.zip" };

@@ -54,7 +54,11 @@ async function extractArchive(
     );
   }
   await assertAvailableBytes(fileSystem, sizeBytes);
-  await archiver.unzipArchive(archiveUri, directoryUri).catch(throwInvalidZip);
+  await archiver.unzipArchive(archiveUri, directoryUri).catch(async () => {
+    // Storage may have filled up since, and a user deletes a "damaged" backup.
+    await assertAvailableBytes(fileSystem, sizeBytes);
+    throwInvalidZip();
+  });
 }
 
 /** Resolves to the data, and to the cipher of the files when they are encrypted. */
