@@ -1,4 +1,4 @@
-import type { Archiver } from "@/platform/archiver";
+import type { ArchiveEntry, Archiver } from "@/platform/archiver";
 import { type FileSystem, joinUri } from "@/platform/fileSystem";
 import { unzipSync, zipSync } from "fflate";
 
@@ -26,15 +26,15 @@ export function createFakeArchiver(fileSystem: FileSystem): Archiver {
         zipSync(Object.fromEntries(await readFiles(directoryUri, ""))),
       );
     },
-    getUncompressedSize: async (archiveUri) => {
-      let sizeBytes = 0;
+    listEntries: async (archiveUri) => {
+      const entries: ArchiveEntry[] = [];
       unzipSync(await fileSystem.readBytes(archiveUri), {
-        filter: ({ originalSize }) => {
-          sizeBytes += originalSize;
+        filter: ({ name, originalSize }) => {
+          entries.push({ path: name, sizeBytes: originalSize });
           return false;
         },
       });
-      return sizeBytes;
+      return entries;
     },
     unzipArchive: async (archiveUri, directoryUri) => {
       for (const [path, bytes] of Object.entries(

@@ -1,4 +1,4 @@
-import { getUncompressedSize, unzip, zip } from "react-native-zip-archive";
+import { listContents, unzip, zip } from "react-native-zip-archive";
 
 import { createAndroidArchiver } from "./archiver";
 
@@ -20,10 +20,12 @@ test("unzips between decoded paths", async () => {
   expect(unzip).toHaveBeenCalledWith(ARCHIVE_PATH, "/cache/contents");
 });
 
-test("returns the uncompressed size of the archive at the decoded path", async () => {
-  getUncompressedSize.mockImplementation(async (path) =>
-    path === ARCHIVE_PATH ? 4096 : 0,
+test("lists the uncompressed sizes in the archive at the decoded path", async () => {
+  listContents.mockImplementation(async (path) =>
+    path === ARCHIVE_PATH ? [{ path: "a", size: 4096, compressedSize: 9 }] : [],
   );
 
-  expect(await archiver.getUncompressedSize(ARCHIVE_URI)).toBe(4096);
+  expect(await archiver.listEntries(ARCHIVE_URI)).toEqual([
+    { path: "a", sizeBytes: 4096 },
+  ]);
 });

@@ -1,4 +1,4 @@
-import { getUncompressedSize, unzip, zip } from "react-native-zip-archive";
+import { listContents, unzip, zip } from "react-native-zip-archive";
 
 import type { Archiver } from "../archiver";
 
@@ -12,8 +12,10 @@ export function createAndroidArchiver(): Archiver {
     zipDirectory: async (directoryUri, archiveUri) => {
       await zip(getFilePath(directoryUri), getFilePath(archiveUri));
     },
-    getUncompressedSize: (archiveUri) =>
-      getUncompressedSize(getFilePath(archiveUri)),
+    listEntries: async (archiveUri) => {
+      const entries = await listContents(getFilePath(archiveUri));
+      return entries.map(({ path, size }) => ({ path, sizeBytes: size }));
+    },
     unzipArchive: async (archiveUri, directoryUri) => {
       await unzip(getFilePath(archiveUri), getFilePath(directoryUri));
     },

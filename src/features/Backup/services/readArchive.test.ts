@@ -58,6 +58,10 @@ describe("a local archive", () => {
   it.each([
     ["a changed byte in a file", (parts, name) => (parts[name][0] ^= 1)],
     ["a truncated file", (parts, name) => (parts[name] = parts[name].slice(1))],
+    [
+      "an entry outside its directory",
+      (parts) => (parts["../a"] = strToU8("a")),
+    ],
     ["a missing file", (parts, name) => delete parts[name]],
     ["invalid JSON", (parts) => (parts["data.json"] = strToU8("{"))],
   ])("is damaged with %s", (_description, edit) =>
@@ -80,6 +84,24 @@ describe("a local archive", () => {
     ["another app's data.json", { "data.json": strToU8("[]") }],
   ])("is not a backup with %s", (_description, parts) =>
     expectRefusal(zipSync(parts), "notABackup"),
+  );
+
+  it.each([
+    ["no data.json", "notABackup", { "photo.jpg": 1 }],
+    ["a data.json over 100 MB", "dataTooLarge", { "data.json": 101 << 20 }],
+    ["a file over 25 MB", "damaged", { "data.json": 1, "files/a": 26 << 20 }],
+  ])(
+    "is not unzipped when it lists %s",
+    async (_description, failure, sizes) => {
+      const device = await createEmptyDevice();
+      const { archiver } = device.platform;
+      archiver.listEntries = async () =>
+        Object.entries(sizes).map(([path, sizeBytes]) => ({ path, sizeBytes }));
+      const unzipArchive = jest.spyOn(archiver, "unzipArchive");
+
+      await expect(restoreArchive(device, archive)).rejects.toThrow(failure);
+      expect(unzipArchive).not.toHaveBeenCalled();
+    },
   );
 
   it("is not unzipped when its contents exceed the free space", async () => {

@@ -2,12 +2,15 @@ import { type FileSystem, joinUri } from "@/platform/fileSystem";
 import type { Platform } from "@/platform/platform";
 
 import {
+  assertArchiveEntries,
+  assertDataPartSize,
+} from "../domain/archiveEntries";
+import {
   ARCHIVE_FORMAT,
   type ArchiveData,
   type ArchivedFile,
   DATA_PART_NAME,
   getFilePartName,
-  MAX_DATA_PART_BYTES,
 } from "../domain/archiveFormat";
 import { BackupError } from "../domain/backupError";
 import { MAX_CLOUD_BACKUP_BYTES } from "../domain/cloudLimits";
@@ -44,9 +47,9 @@ async function extractArchive(
   { archiveUri, isFromCloud }: ArchiveInput,
   directoryUri: string,
 ): Promise<void> {
-  const sizeBytes = await archiver
-    .getUncompressedSize(archiveUri)
-    .catch(throwInvalidZip);
+  const entries = await archiver.listEntries(archiveUri).catch(throwInvalidZip);
+  assertArchiveEntries(entries);
+  const sizeBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
   if (isFromCloud && sizeBytes > MAX_CLOUD_BACKUP_BYTES) {
     throw new BackupError(
       "damaged",
@@ -68,15 +71,10 @@ async function readDataPart(
   directoryUri: string,
 ): Promise<{ data: ArchiveData; fileCipher: PartCipher | null }> {
   const partUri = joinUri(directoryUri, DATA_PART_NAME);
+  // The unzip does not hold an entry to its declared size.
   const sizeBytes = await fileSystem.getFileSize(partUri);
-  if (sizeBytes === null)
-    throw new BackupError("notABackup", "the archive has no data.json");
-  if (sizeBytes > MAX_DATA_PART_BYTES) {
-    throw new BackupError(
-      "dataTooLarge",
-      `sizeBytes ${sizeBytes} exceeds MAX_DATA_PART_BYTES`,
-    );
-  }
+  if (sizeBytes === null) throwInvalidZip();
+  assertDataPartSize(sizeBytes);
 
   const content = decodeDataPart(await fileSystem.readBytes(partUri));
   if (content.format === ARCHIVE_FORMAT) {

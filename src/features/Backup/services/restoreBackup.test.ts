@@ -130,7 +130,7 @@ describe("the device is unchanged", () => {
   it.each(
     [
       ["downloading", "fileTransfer", "downloadFile"],
-      ["reading sizes", "archiver", "getUncompressedSize"],
+      ["reading sizes", "archiver", "listEntries"],
       ["unzipping", "archiver", "unzipArchive"],
       ["reading data.json", "fileSystem", "readBytes", /incoming\/data/],
       ["decrypting", "cryptography", "decrypt"],

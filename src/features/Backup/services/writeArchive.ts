@@ -1,13 +1,12 @@
 import { joinUri } from "@/platform/fileSystem";
 import type { FilePart } from "@/platform/fileTransfer";
 
+import { assertDataPartSize } from "../domain/archiveEntries";
 import {
   type ArchivedFile,
   DATA_PART_NAME,
   getFilePartName,
-  MAX_DATA_PART_BYTES,
 } from "../domain/archiveFormat";
-import { BackupError } from "../domain/backupError";
 import { assertCloudLimits } from "../domain/cloudLimits";
 import { encodeDataPart } from "../domain/dataPart";
 import {
@@ -56,12 +55,7 @@ async function writeParts(
   const dataPart = cipher
     ? encodeDataPart(await cipher.sealEnvelope(plainPart))
     : plainPart;
-  if (dataPart.length > MAX_DATA_PART_BYTES) {
-    throw new BackupError(
-      "dataTooLarge",
-      `sizeBytes ${dataPart.length} exceeds MAX_DATA_PART_BYTES`,
-    );
-  }
+  assertDataPartSize(dataPart.length);
   await fileSystem.writeBytes(joinUri(directoryUri, DATA_PART_NAME), dataPart);
   operation.throwIfCanceled();
   return dataPart.length;
