@@ -17,38 +17,52 @@ function importKey(key: Uint8Array): Promise<CryptoKey> {
   ]);
 }
 
+const encrypt: Cryptography["encrypt"] = async (
+  key,
+  plaintext,
+  additionalData,
+) => {
+  const iv = getRandomBytes(IV_LENGTH);
+  const parameters = {
+    name: "AES-GCM",
+    iv,
+    additionalData: additionalData.slice(),
+  };
+  const ciphertext = await crypto.subtle.encrypt(
+    parameters,
+    await importKey(key),
+    plaintext.slice(),
+  );
+  const sealedData = new Uint8Array(IV_LENGTH + ciphertext.byteLength);
+  sealedData.set(iv);
+  sealedData.set(new Uint8Array(ciphertext), IV_LENGTH);
+  return sealedData;
+};
+
 /** Real cryptography for Node, where expo-crypto has no implementation. */
 export const webCryptography: Cryptography = {
   getRandomBytes,
   computeSha256,
-  encrypt: async (key, plaintext, additionalData) => {
-    const iv = getRandomBytes(IV_LENGTH);
-    const parameters = {
-      name: "AES-GCM",
-      iv,
-      additionalData: additionalData.slice(),
-    };
-    const ciphertext = await crypto.subtle.encrypt(
-      parameters,
-      await importKey(key),
-      plaintext.slice(),
-    );
-    const sealedData = new Uint8Array(IV_LENGTH + ciphertext.byteLength);
-    sealedData.set(iv);
-    sealedData.set(new Uint8Array(ciphertext), IV_LENGTH);
-    return sealedData;
-  },
+  encrypt,
+  encryptToBase64: async (key, plaintext, additionalData) =>
+    Buffer.from(await encrypt(key, plaintext, additionalData)).toString(
+      "base64",
+    ),
   decrypt: async (key, sealedData, additionalData) => {
+    const bytes =
+      typeof sealedData === "string"
+        ? new Uint8Array(Buffer.from(sealedData, "base64"))
+        : sealedData;
     const parameters = {
       name: "AES-GCM",
-      iv: sealedData.slice(0, IV_LENGTH),
+      iv: bytes.slice(0, IV_LENGTH),
       additionalData: additionalData.slice(),
     };
     return new Uint8Array(
       await crypto.subtle.decrypt(
         parameters,
         await importKey(key),
-        sealedData.slice(IV_LENGTH),
+        bytes.slice(IV_LENGTH),
       ),
     );
   },

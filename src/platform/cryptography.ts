@@ -7,10 +7,19 @@ export interface Cryptography {
     plaintext: Uint8Array,
     additionalData: Uint8Array,
   ) => Promise<Uint8Array>;
-  /** Rejects when `key`, `sealedData` or `additionalData` fails authentication. */
+  /** As `encrypt`. Encodes natively, because base64 in JS is slow on Hermes. */
+  encryptToBase64: (
+    key: Uint8Array,
+    plaintext: Uint8Array,
+    additionalData: Uint8Array,
+  ) => Promise<string>;
+  /**
+   * Takes the result of `encrypt` or `encryptToBase64`. Rejects when `key`,
+   * `sealedData` or `additionalData` fails authentication.
+   */
   decrypt: (
     key: Uint8Array,
-    sealedData: Uint8Array,
+    sealedData: Uint8Array | string,
     additionalData: Uint8Array,
   ) => Promise<Uint8Array>;
 }

@@ -7,7 +7,8 @@ jest.mock("expo-crypto", () => ({
   AESEncryptionKey: { import: async (bytes) => ({ keyBytes: bytes }) },
   AESSealedData: { fromCombined: (bytes) => ({ combinedBytes: bytes }) },
   aesEncryptAsync: jest.fn(async () => ({
-    combined: async () => new Uint8Array(),
+    combined: async (encoding) =>
+      encoding === "base64" ? "AQID" : new Uint8Array(),
   })),
   aesDecryptAsync: jest.fn(),
 }));
@@ -23,6 +24,11 @@ it("encrypts with the key and the additional data", async () => {
     { keyBytes: key },
     { additionalData },
   );
+});
+
+it("lets the library encode base64", async () => {
+  const { encryptToBase64 } = createAndroidCryptography();
+  expect(await encryptToBase64(key, bytes, additionalData)).toBe("AQID");
 });
 
 it("decrypts the combined form with the key and the additional data", async () => {

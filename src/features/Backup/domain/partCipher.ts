@@ -1,5 +1,3 @@
-import { fromByteArray, toByteArray } from "base64-js";
-
 import type { Cryptography } from "@/platform/cryptography";
 
 import {
@@ -22,41 +20,39 @@ export interface PartCipher {
   openEnvelope: (envelope: Envelope) => Promise<Uint8Array>;
 }
 
-function decodeCiphertext({ ciphertext }: Envelope): Uint8Array {
-  try {
-    return toByteArray(ciphertext);
-  } catch {
-    throw new BackupError("damaged", "ciphertext is not base64");
-  }
-}
-
 export function createPartCipher(
   cryptography: Cryptography,
   { encryptionKey, keyId }: BackupKeys,
 ): PartCipher {
   const encoder = new TextEncoder();
-  const encryptPart: PartCipher["encryptPart"] = (partName, bytes) =>
-    cryptography.encrypt(encryptionKey, bytes, encoder.encode(partName));
-  const decryptPart: PartCipher["decryptPart"] = (partName, bytes) =>
+  const decryptPart = (
+    partName: string,
+    sealedData: Uint8Array | string,
+  ): Promise<Uint8Array> =>
     cryptography
-      .decrypt(encryptionKey, bytes, encoder.encode(partName))
+      .decrypt(encryptionKey, sealedData, encoder.encode(partName))
       .catch(() => {
         throw new BackupError("damaged", `${partName} fails authentication`);
       });
 
   return {
-    encryptPart,
+    encryptPart: (partName, bytes) =>
+      cryptography.encrypt(encryptionKey, bytes, encoder.encode(partName)),
     decryptPart,
     sealEnvelope: async (dataPart) => ({
       format: ENVELOPE_FORMAT,
       version: FORMAT_VERSION,
       keyId,
-      ciphertext: fromByteArray(await encryptPart(DATA_PART_NAME, dataPart)),
+      ciphertext: await cryptography.encryptToBase64(
+        encryptionKey,
+        dataPart,
+        encoder.encode(DATA_PART_NAME),
+      ),
     }),
     openEnvelope: async (envelope) => {
       if (envelope.keyId !== keyId)
         throw new BackupError("wrongCode", "keyId belongs to another code");
-      return decryptPart(DATA_PART_NAME, decodeCiphertext(envelope));
+      return decryptPart(DATA_PART_NAME, envelope.ciphertext);
     },
   };
 }
