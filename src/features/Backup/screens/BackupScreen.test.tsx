@@ -43,6 +43,13 @@ async function submitCode(code) {
   await pressButton("Find backups");
 }
 
+async function restoreCloudBackup() {
+  await pressButton(/Cloud · /);
+  await pressButton("Restore");
+  await findText("Restore this backup?");
+  await pressButton("Restore");
+}
+
 describe("backing up", () => {
   it("uploads nothing until the user has saved the code", async () => {
     const device = await createFilledDevice();
@@ -152,12 +159,21 @@ describe("the list", () => {
   it("shows the snapshot after a restore", async () => {
     await openBackupScreen(await createDeviceWithBackups(1));
 
-    await pressButton(/Cloud · /);
-    await pressButton("Restore");
-    await findText("Restore this backup?");
-    await pressButton("Restore");
+    await restoreCloudBackup();
 
     expect(await findText(/Before a restore/)).toBeOnTheScreen();
+  });
+
+  it("confirms a restore in the restored language", async () => {
+    const device = await createDeviceWithBackups(0);
+    await device.settings.update({ language: "es" });
+    await createCloudBackup(device);
+    await device.settings.update({ language: "en" });
+    await openBackupScreen(device);
+
+    await restoreCloudBackup();
+
+    expect(await findText("Copia restaurada")).toBeOnTheScreen();
   });
 
   it("loads on a retry after a server failure", async () => {

@@ -37,7 +37,7 @@ interface BackupActions {
 
 /** The Backup screen's event handlers, with their questions and messages. */
 export function useBackupActions(options: BackupActionOptions): BackupActions {
-  const { t } = useTranslation(["backup", "common"]);
+  const { t, i18n } = useTranslation(["backup", "common"]);
   const { backup, feedback, platform } = useServices();
   const formatDateTime = useFormatDateTime();
   const [alert, setAlert] = useState<BackupActions["alert"]>(null);
@@ -95,8 +95,13 @@ export function useBackupActions(options: BackupActionOptions): BackupActions {
 
   const restoreBackup = async (source: RestoreSource): Promise<void> => {
     const result = await backup.restoreBackup(source, options.confirmRestore);
+    // `t` is bound to the language from before the restore.
     feedback.showMessage(
-      t(result.isFullyApplied ? "restore.done" : "restore.partial"),
+      i18n.t(
+        result.isFullyApplied
+          ? "backup:restore.done"
+          : "backup:restore.partial",
+      ),
     );
     options.onRestored();
   };
