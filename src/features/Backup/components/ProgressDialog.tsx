@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -13,8 +13,14 @@ import { SPACING } from "@/common/theme/metrics";
 /** Open while a backup or a restore runs. */
 export function ProgressDialog(): ReactNode {
   const { t } = useTranslation(["backup", "common"]);
-  const { backup } = useServices();
+  const { backup, platform } = useServices();
   const progress = useStore(backup.store, (state) => state.progress);
+  const isRunning = progress !== null;
+  // Once the screen times out the CPU suspends, and a transfer stalls.
+  useEffect(
+    () => (isRunning ? platform.keepScreenOn() : undefined),
+    [isRunning, platform],
+  );
   if (!progress) return null;
 
   const title = t(`stages.${progress.stage}`);

@@ -90,6 +90,20 @@ describe("backing up", () => {
     await waitFor(() => expect(screen.queryByText("Uploading")).toBeNull());
   });
 
+  it("keeps the screen on until the upload ends", async () => {
+    const device = await createDeviceWithBackups(0);
+    const { store } = device.platform.device;
+    await openBackupScreen(device);
+    setUploadConditions(device, { chunkDelayMs: 1000 });
+
+    await pressButton("Back up now");
+    await findText("Uploading");
+    expect(store.getState().isScreenKeptOn).toBe(true);
+
+    await act(() => device.platform.clock.advanceTime(4000));
+    expect(store.getState().isScreenKeptOn).toBe(false);
+  });
+
   it("says that there is no connection", async () => {
     const device = await createDeviceWithBackups(0);
     await openBackupScreen(device);
