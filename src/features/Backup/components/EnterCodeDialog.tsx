@@ -3,18 +3,17 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
+import { FormDialog } from "@/common/components/FormDialog";
 import { TextField } from "@/common/components/TextField";
 import { useServices } from "@/common/services/useServices";
 
 import {
-  isValidRecoveryCode,
   normalizeRecoveryCode,
   RECOVERY_CODE_LENGTH,
 } from "../domain/recoveryCode";
 import { classifyFailure } from "../services/classifyFailure";
 import type { CurrentCode } from "../services/cloudAccount";
 import { usePrompt } from "../services/usePrompt";
-import { ConfirmDialog } from "./ConfirmDialog";
 import { SaveCodeDialog } from "./SaveCodeDialog";
 
 interface EnterCodeDialogProps {
@@ -26,19 +25,28 @@ export function EnterCodeDialog({
   onAccepted,
   onClose,
 }: EnterCodeDialogProps): ReactNode {
-  const { t } = useTranslation(["backup", "common"]);
+  const { t } = useTranslation("backup");
   const { backup, feedback, platform } = useServices();
   const [input, setInput] = useState("");
   const [error, setError] = useState<string>();
-  const [isChecking, setIsChecking] = useState(false);
+  const [search, setSearch] = useState<AbortController | null>(null);
   const [switchPrompt, confirmSwitch] = usePrompt<CurrentCode>();
   const code = normalizeRecoveryCode(input);
 
   const submitCode = async (): Promise<void> => {
-    if (!isValidRecoveryCode(code)) return setError(t("code.invalid"));
-    setIsChecking(true);
+    if (search) return;
+    if (code.length !== RECOVERY_CODE_LENGTH)
+      return setError(t("code.invalid"));
+    const controller = new AbortController();
+    setSearch(controller);
+    setError(undefined);
     try {
-      if (!(await backup.account.enterCode(code, confirmSwitch))) return;
+      const isAccepted = await backup.account.enterCode(
+        code,
+        confirmSwitch,
+        controller.signal,
+      );
+      if (!isAccepted) return;
       feedback.showMessage(t("code.accepted"));
       onAccepted();
       onClose();
@@ -47,21 +55,13 @@ export function EnterCodeDialog({
       if (failure === "wrongCode") setError(t("code.noBackups"));
       else if (failure) setError(t(`failures.${failure}.title`));
     } finally {
-      setIsChecking(false);
+      setSearch(null);
     }
   };
 
-  const closeDialog = async (): Promise<void> => {
-    const canClose =
-      code === "" ||
-      (await feedback.requestConfirmation({
-        title: t("code.discardTitle"),
-        message: t("code.discardMessage"),
-        confirmLabel: t("common:discard.confirm"),
-        cancelLabel: t("common:discard.cancel"),
-        destructive: true,
-      }));
-    if (canClose) onClose();
+  const closeDialog = (): void => {
+    search?.abort();
+    onClose();
   };
 
   if (switchPrompt) {
@@ -77,13 +77,12 @@ export function EnterCodeDialog({
     );
   }
   return (
-    <ConfirmDialog
+    <FormDialog
       title={t("restore.code")}
-      confirmLabel={t("code.find")}
-      isLoading={isChecking}
-      onAnswer={(confirmed) =>
-        feedback.runAction(confirmed ? submitCode : closeDialog)
-      }
+      submitLabel={t("code.find")}
+      hasUnsavedChanges={code !== ""}
+      onSubmit={() => feedback.runAction(submitCode)}
+      onClose={closeDialog}
     >
       <AppText color="secondaryText">{t("code.enterMessage")}</AppText>
       <TextField
@@ -96,7 +95,8 @@ export function EnterCodeDialog({
         autoCorrect={false}
         submitBehavior="blurAndSubmit"
         returnKeyType="search"
-        value={input}
+        defaultValue={input}
+        hint={search ? t("code.searching") : undefined}
         error={error}
         counter={`${code.length}/${RECOVERY_CODE_LENGTH}`}
         onChangeText={(text) => {
@@ -106,7 +106,7 @@ export function EnterCodeDialog({
         onSubmitEditing={() => feedback.runAction(submitCode)}
         style={styles.input}
       />
-    </ConfirmDialog>
+    </FormDialog>
   );
 }
 

@@ -5,7 +5,6 @@ import type { Cryptography } from "@/platform/cryptography";
 // Crockford's base 32, which has no I, L, O or U: 32 symbols hold 160 bits.
 const ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ";
 export const RECOVERY_CODE_LENGTH = 32;
-const CODE_PATTERN = new RegExp(`^[${ALPHABET}]{${RECOVERY_CODE_LENGTH}}$`);
 
 export interface BackupKeys {
   installToken: string;
@@ -27,10 +26,6 @@ export function normalizeRecoveryCode(input: string): string {
     .replace(/[\s\p{Pd}]/gu, "")
     .replace(/O/g, "0")
     .replace(/[IL]/g, "1");
-}
-
-export function isValidRecoveryCode(code: string): boolean {
-  return CODE_PATTERN.test(code);
 }
 
 export function splitRecoveryCode(code: string): string[] {

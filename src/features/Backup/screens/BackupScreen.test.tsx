@@ -217,6 +217,8 @@ describe("the recovery code", () => {
 
   it.each([
     ["too short", "ABCD", "A recovery code has 32 letters and digits"],
+    ["too long", "A".repeat(33), "A recovery code has 32 letters and digits"],
+    ["mistyped with a U", "U".repeat(32), /Check it for typos/],
     ["unknown", "A".repeat(32), /No backups match this code/],
   ])("gets an error when it is %s", async (_description, code, expected) => {
     await openBackupScreen(await createEmptyDevice());
@@ -224,6 +226,19 @@ describe("the recovery code", () => {
     await submitCode(code);
 
     expect(await findText(expected)).toBeOnTheScreen();
+  });
+
+  it("is not adopted when the dialog closes during the search", async () => {
+    const oldDevice = await createDeviceWithBackups(1);
+    const device = await createEmptyDevice(oldDevice.network.server);
+    device.network.store.setState({ chunkDelayMs: 1000 });
+    await openBackupScreen(device);
+    await submitCode(getCode(oldDevice));
+
+    await pressButton("Cancel");
+    await act(() => device.platform.clock.advanceTime(10_000));
+
+    expect(getCode(device)).toBeNull();
   });
 
   it("is shown before another one replaces it", async () => {

@@ -35,6 +35,7 @@ export interface CloudAccount {
   enterCode: (
     code: string,
     confirmSwitch: (current: CurrentCode) => Promise<boolean>,
+    signal?: AbortSignal,
   ) => Promise<boolean>;
   /** Newest first; empty when there is no code or no server. */
   listBackups: () => Promise<StoredBackup[]>;
@@ -63,8 +64,10 @@ export async function createCloudAccount({
     const { installToken } = await deriveKeys(cryptography, code);
     return createBackupApi(platform, { apiUrl, installToken, receipt });
   };
-  const listBackupsOfCode = async (code: string): Promise<StoredBackup[]> =>
-    (await createApi(code)).listBackups();
+  const listBackupsOfCode = async (
+    code: string,
+    signal?: AbortSignal,
+  ): Promise<StoredBackup[]> => (await createApi(code)).listBackups({ signal });
 
   return {
     store: account.store,
@@ -79,12 +82,13 @@ export async function createCloudAccount({
       return recoveryCode;
     },
     markCodeSaved: () => account.update({ isCodeSaved: true }),
-    enterCode: async (code, confirmSwitch) => {
+    enterCode: async (code, confirmSwitch, signal) => {
       const currentCode = account.store.getState().recoveryCode;
-      if ((await listBackupsOfCode(code)).length === 0)
+      if ((await listBackupsOfCode(code, signal)).length === 0)
         throw new BackupError("wrongCode", "the code has no backups");
       if (currentCode !== null && currentCode !== code) {
-        const backupCount = (await listBackupsOfCode(currentCode)).length;
+        const backupCount = (await listBackupsOfCode(currentCode, signal))
+          .length;
         if (
           backupCount > 0 &&
           !(await confirmSwitch({ code: currentCode, backupCount }))

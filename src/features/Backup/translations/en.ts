@@ -105,8 +105,7 @@ export const en = {
     invalid: "A recovery code has 32 letters and digits",
     noBackups: "No backups match this code. Check it for typos.",
     accepted: "Backups found. Choose one to restore.",
-    discardTitle: "Discard this code?",
-    discardMessage: "You would have to type it again.",
+    searching: "Looking for backups…",
     switchTitle: "Switch to the other code?",
     switchMessage_one:
       "This phone has 1 cloud backup under the code below. Save this code first, or you won't be able to reach that backup again.",

@@ -108,8 +108,7 @@ export const es: typeof en = {
     invalid: "El código tiene 32 letras y números",
     noBackups: "No hay copias con este código. Revisa si hay algún error.",
     accepted: "Copias encontradas. Elige una para restaurarla.",
-    discardTitle: "¿Descartar este código?",
-    discardMessage: "Tendrías que escribirlo de nuevo.",
+    searching: "Buscando copias…",
     switchTitle: "¿Cambiar al otro código?",
     switchMessage_one:
       "Este teléfono tiene 1 copia en la nube con el código de abajo. Guárdalo antes o no podrás volver a acceder a ella.",
