@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
 import { Card } from "@/common/components/Card";
+import { ConfirmDialog } from "@/common/components/ConfirmDialog";
 import { Notice } from "@/common/components/Notice";
 import { SPACING } from "@/common/theme/metrics";
 
 import type { BackupSummary } from "../domain/storedBackup";
 import { SNAPSHOT_RETENTION_DAYS } from "../services/snapshots";
 import { useFormatDateTime } from "../services/useFormatDateTime";
-import { ConfirmDialog } from "./ConfirmDialog";
 
 interface RestoreDialogProps {
   summary: BackupSummary;

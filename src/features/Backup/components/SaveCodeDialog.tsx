@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
 
 import { AppText } from "@/common/components/AppText";
+import {
+  ConfirmDialog,
+  type ConfirmDialogProps,
+} from "@/common/components/ConfirmDialog";
 
-import { ConfirmDialog, type ConfirmDialogProps } from "./ConfirmDialog";
 import { RecoveryCodeCard } from "./RecoveryCodeCard";
 
 interface SaveCodeDialogProps extends Omit<ConfirmDialogProps, "children"> {

@@ -1,22 +1,24 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/common/components/Button";
-import { Dialog } from "@/common/components/Dialog";
+import { Button } from "./Button";
+import { Dialog } from "./Dialog";
 
 export interface ConfirmDialogProps {
   title: string;
   confirmLabel: string;
-  isLoading?: boolean;
+  cancelLabel?: string;
+  destructive?: boolean;
   onAnswer: (confirmed: boolean) => void;
   children: ReactNode;
 }
 
-/** A confirmation whose body is more than a message. */
+/** For a plain message, call `feedback.requestConfirmation` instead. */
 export function ConfirmDialog({
   title,
   confirmLabel,
-  isLoading,
+  cancelLabel,
+  destructive,
   onAnswer,
   children,
 }: ConfirmDialogProps): ReactNode {
@@ -28,10 +30,14 @@ export function ConfirmDialog({
       onDismiss={decline}
       actions={
         <>
-          <Button variant="text" label={t("cancel")} onPress={decline} />
           <Button
+            variant="text"
+            label={cancelLabel ?? t("cancel")}
+            onPress={decline}
+          />
+          <Button
+            destructive={destructive}
             label={confirmLabel}
-            loading={isLoading}
             onPress={() => onAnswer(true)}
           />
         </>
