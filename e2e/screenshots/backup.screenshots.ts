@@ -136,9 +136,21 @@ test("new device", async ({ page }) => {
   await captureScreen(page, "backup-locked");
 
   await page.evaluate(() =>
-    window.longhand.platform.billing.store.setState({ isOwned: true }),
+    window.longhand.platform.billing.store.setState({
+      outcome: "storeUnavailable",
+    }),
   );
   await pressButton(page, "backup:locked.restorePurchases");
+  await waitForText(page, "backup:locked.storeUnavailableTitle");
+  await captureScreen(page, "backup-store-unavailable");
+
+  await page.evaluate(() =>
+    window.longhand.platform.billing.store.setState({
+      outcome: "purchased",
+      isOwned: true,
+    }),
+  );
+  await pressButton(page, "common:retry");
   await waitForText(page, "backup:list.emptyRestoreMessage");
   await captureScreen(page, "backup-new-device");
 });

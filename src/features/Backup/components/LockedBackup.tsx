@@ -19,7 +19,7 @@ interface LockedBackupProps {
 export function LockedBackup({
   restoresPurchasesFirst,
 }: LockedBackupProps): ReactNode {
-  const { t } = useTranslation("backup");
+  const { t } = useTranslation(["backup", "common"]);
   const navigation = useNavigation();
   const { premium, platform } = useServices();
   const [purchaseCheck, setPurchaseCheck] = useState<PurchaseCheck>(
@@ -34,15 +34,32 @@ export function LockedBackup({
     });
   }, [platform, premium, purchaseCheck]);
 
+  const checkPurchase = (): void => setPurchaseCheck("checking");
+
   if (purchaseCheck === "checking") return <Skeleton rowCount={3} />;
+  // The user may own Premium already, so this state does not sell it.
+  if (purchaseCheck === "storeUnavailable") {
+    return (
+      <EmptyState
+        picture="store-alert-outline"
+        title={t("locked.storeUnavailableTitle")}
+        message={t("locked.storeUnavailableMessage")}
+      >
+        <Button
+          icon="refresh"
+          label={t("common:retry")}
+          onPress={checkPurchase}
+        />
+      </EmptyState>
+    );
+  }
   return (
     <>
-      {(purchaseCheck === "nothingToRestore" ||
-        purchaseCheck === "storeUnavailable") && (
+      {purchaseCheck === "nothingToRestore" && (
         <Notice
           tone="warning"
           icon="store-alert-outline"
-          text={t(`locked.${purchaseCheck}`)}
+          text={t("locked.nothingToRestore")}
         />
       )}
       <EmptyState
@@ -58,7 +75,7 @@ export function LockedBackup({
         <Button
           variant="text"
           label={t("locked.restorePurchases")}
-          onPress={() => setPurchaseCheck("checking")}
+          onPress={checkPurchase}
         />
       </EmptyState>
     </>

@@ -261,6 +261,7 @@ describe("Restore a backup on the free plan", () => {
     services.platform.billing.store.setState(billingState);
     await renderApp(services);
     await pressButton("Restore a backup");
+    return services;
   }
 
   it("restores the purchase first", async () => {
@@ -273,6 +274,15 @@ describe("Restore a backup on the free plan", () => {
     await openRestore({ isOwned: false });
 
     expect(await findText("Backups come with Premium")).toBeOnTheScreen();
+  });
+
+  it("continues on a retry once the store answers", async () => {
+    const { platform } = await openRestore({ outcome: "storeUnavailable" });
+    platform.billing.store.setState({ outcome: "purchased", isOwned: true });
+
+    await pressButton("Try again");
+
+    expect(await findText("Enter a recovery code")).toBeOnTheScreen();
   });
 
   it("says when the store is unavailable", async () => {

@@ -121,7 +121,9 @@ export const en = {
     restorePurchases: "Restore purchases",
     nothingToRestore:
       "This store account has no Premium purchase. Sign in with the account that bought it.",
-    storeUnavailable: "The store can't be reached. Try again later.",
+    storeUnavailableTitle: "The store can't be reached",
+    storeUnavailableMessage:
+      "Longhand needs it to confirm your Premium purchase. Check your connection. Your backups stay as they are.",
   },
   reminder: {
     title: "Time for a backup",

@@ -124,7 +124,9 @@ export const es: typeof en = {
     restorePurchases: "Restaurar compras",
     nothingToRestore:
       "Esta cuenta de la tienda no ha comprado Premium. Inicia sesión con la cuenta que lo compró.",
-    storeUnavailable: "No se puede acceder a la tienda. Inténtalo más tarde.",
+    storeUnavailableTitle: "No se puede acceder a la tienda",
+    storeUnavailableMessage:
+      "Longhand la necesita para confirmar tu compra de Premium. Revisa tu conexión. Tus copias siguen intactas.",
   },
   reminder: {
     title: "Toca hacer una copia",
