@@ -38,6 +38,7 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
   const isLibraryEmpty = useLibrary((state) => state.triggers.size === 0);
   const {
     query,
+    appliedQuery,
     filter,
     sort,
     sortedTriggers,
@@ -48,7 +49,7 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
   } = useTriggerQuery();
   const selection = useTriggerSelection(listedTriggers);
   const isSelecting = selection.selectedTriggers.length > 0;
-  const isSearching = query.trim() !== "";
+  const isSearching = appliedQuery.trim() !== "";
   const canReorder = sort === "manual" && filter.type === "all" && !isSearching;
   useBackHandler(
     () => setQuery(""),
@@ -128,7 +129,7 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
           ) : (
             <VirtualizedTriggerList
               triggers={listedTriggers}
-              scrollResetKey={JSON.stringify([query, filter, sort])}
+              scrollResetKey={JSON.stringify([appliedQuery, filter, sort])}
               header={isSearching ? resultCount : notices}
               emptyState={
                 <NoResults

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 import { useSetting } from "@/common/settings/useSetting";
 
@@ -15,6 +15,8 @@ import { useSortedTriggers } from "./useSortedTriggers";
 
 interface TriggerQuery {
   query: string;
+  /** The query of `listedTriggers`. It trails `query`, so typing never waits for the list. */
+  appliedQuery: string;
   filter: TriggerFilter;
   sort: TriggerSort;
   sortedTriggers: readonly Trigger[];
@@ -29,6 +31,7 @@ interface TriggerQuery {
 export function useTriggerQuery(): TriggerQuery {
   const sort = useSetting("triggerSort");
   const [query, setQuery] = useState("");
+  const appliedQuery = useDeferredValue(query);
   const [requestedFilter, setFilter] = useState(NO_FILTER);
   // A category filter ends when its chip is gone.
   const filter = useLibrary(({ categories }) => {
@@ -42,12 +45,13 @@ export function useTriggerQuery(): TriggerQuery {
 
   const sortedTriggers = useSortedTriggers(sort);
   const listedTriggers = useMemo(
-    () => searchTriggers(filterTriggers(sortedTriggers, filter), query),
-    [sortedTriggers, filter, query],
+    () => searchTriggers(filterTriggers(sortedTriggers, filter), appliedQuery),
+    [sortedTriggers, filter, appliedQuery],
   );
 
   return {
     query,
+    appliedQuery,
     filter,
     sort,
     sortedTriggers,
