@@ -4,11 +4,12 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { settlePendingWork } from "../fakes/fakeClock";
 import { addTriggers } from "./buildTrigger";
 import { createTestServices, type TestServices } from "./createTestServices";
+import { pressButton } from "./pressButton";
 import { renderApp } from "./renderApp";
 
 export async function pressControl(
+  role: "button" | "checkbox" | "radio" | "switch",
   name: string | RegExp,
-  role: "button" | "radio" | "switch" = "button",
 ): Promise<void> {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
@@ -52,7 +53,7 @@ export async function submitTrigger(
   { library }: TestServices,
   keyword: string,
 ): Promise<Trigger | undefined> {
-  await pressControl("Save");
+  await pressButton("Save");
   await screen.findByRole("tab", { name: "Triggers" });
   return library.store.getState().triggersByNormalizedKeyword.get(keyword);
 }

@@ -1,9 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  userEvent,
-} from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { millisecondsInDay } from "date-fns/constants";
 
 import { findTriggerByKeyword } from "@/features/Triggers/domain/libraryState";
@@ -14,7 +9,11 @@ import {
   buildTrigger,
 } from "../../../../dev/testing/buildTrigger";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
-import { resumeAppAfter } from "../../../../dev/testing/editorActions";
+import {
+  pressControl,
+  resumeAppAfter,
+} from "../../../../dev/testing/editorActions";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
 
 const FILE_BYTES = new Uint8Array([37, 80, 68, 70]);
@@ -43,24 +42,20 @@ async function createFile({ platform }, name, bytes = FILE_BYTES) {
   return { uri, name, mimeType: "application/pdf" };
 }
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function saveWithKeyword(keyword) {
   await fireEvent.changeText(await screen.findByLabelText("Keyword"), keyword);
-  await pressControl("button", "Save");
+  await pressButton("Save");
 }
 
 async function chooseTrigger(keyword) {
   await pressControl("radio", "Existing trigger");
   await fireEvent.changeText(screen.getByLabelText("Search triggers"), keyword);
-  await pressControl("button", new RegExp(`^${keyword}`));
+  await pressButton(new RegExp(`^${keyword}`));
 }
 
 async function closePaywall() {
   await screen.findByText("Restore purchases");
-  await pressControl("button", "Close");
+  await pressButton("Close");
 }
 
 function getEntries({ library }, keyword) {
@@ -112,22 +107,22 @@ describe("an existing trigger", () => {
 
   it("gains an entry", async () => {
     const getTexts = await openShareForAddress();
-    await pressControl("button", "Save");
+    await pressButton("Save");
     expect(getTexts()).toEqual(["Home", "Office", "Cabin"]);
   });
 
   it("has one entry replaced", async () => {
     const getTexts = await openShareForAddress();
     await pressControl("radio", "Replace “Home”");
-    await pressControl("button", "Save");
+    await pressButton("Save");
     expect(getTexts()).toEqual(["Cabin", "Office"]);
   });
 
   it("gets the replaced entry back on Undo", async () => {
     const getTexts = await openShareForAddress();
     await pressControl("radio", "Replace “Home”");
-    await pressControl("button", "Save");
-    await pressControl("button", "Undo");
+    await pressButton("Save");
+    await pressButton("Undo");
     expect(getTexts()).toEqual(["Home", "Office"]);
   });
 });
@@ -158,7 +153,7 @@ describe("files", () => {
       ["a.pdf", "b.pdf", "c.pdf"].map((name) => createFile(services, name)),
     );
     await shareContent(services, { kind: "files", files });
-    await pressControl("button", "Leave out b.pdf");
+    await pressButton("Leave out b.pdf");
     await saveWithKeyword("::docs");
     expect(getEntries(services, "::docs")).toMatchObject([
       { fileName: "a.pdf" },
@@ -200,7 +195,7 @@ describe("arrival", () => {
     await shareText(services, "First");
     await fireEvent.changeText(screen.getByLabelText("Keyword"), "::one");
     await shareText(services, "Second");
-    await pressControl("button", "Save");
+    await pressButton("Save");
     await saveWithKeyword("::two");
     expect(getEntries(services, "::one")).toMatchObject([{ text: "First" }]);
     expect(getEntries(services, "::two")).toMatchObject([{ text: "Second" }]);
@@ -209,8 +204,8 @@ describe("arrival", () => {
   it("opens again after an earlier share was discarded", async () => {
     const services = await openApp();
     await shareText(services, "First");
-    await pressControl("button", "Back");
-    await pressControl("button", "Discard");
+    await pressButton("Back");
+    await pressButton("Discard");
     expect(screen.queryByText("First")).toBeNull();
     await shareText(services, "Second");
     expect(screen.getByText("Second")).toBeOnTheScreen();
@@ -218,8 +213,8 @@ describe("arrival", () => {
 
   it("stays open when discarding is declined", async () => {
     await shareText(await openApp(), "First");
-    await pressControl("button", "Back");
-    await pressControl("button", "Keep editing");
+    await pressButton("Back");
+    await pressButton("Keep editing");
     expect(screen.getByText("First")).toBeOnTheScreen();
   });
 });
@@ -241,7 +236,7 @@ describe("the free limits", () => {
     const services = await openApp([buildTrigger("::a", Array.from("12345"))]);
     await shareText(services, "Order shipped");
     await chooseTrigger("::a");
-    await pressControl("button", "Save");
+    await pressButton("Save");
     await closePaywall();
     expect(getEntries(services, "::a")).toHaveLength(5);
     expect(

@@ -12,17 +12,18 @@ import {
   resumeAppAfter,
   submitTrigger,
 } from "../../../../dev/testing/editorActions";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { ENTRIES_DIRECTORY, MAX_FILE_SIZE_BYTES } from "../domain/entryFile";
 
 async function renderNewEntry() {
   const services = await renderTriggerEditor([], { premium: true });
   await fillField("Keyword", "::new");
-  await pressControl("Add entry");
+  await pressButton("Add entry");
   return services;
 }
 
 async function submitEntries(services, keyword = "::new") {
-  await pressControl("Done");
+  await pressButton("Done");
   return (await submitTrigger(services, keyword)).entries;
 }
 
@@ -37,10 +38,10 @@ it("appends a labeled entry with limited uses", async () => {
     [buildTrigger("::addr", ["Home"])],
     { premium: true },
   );
-  await pressControl("Add entry");
+  await pressButton("Add entry");
   await fillField("Label", "Office");
   await fillField("Text", "200 Harbor Way");
-  await pressControl(/Limit the number of uses/, "switch");
+  await pressControl("switch", /Limit the number of uses/);
   expect(await submitEntries(services, "::addr")).toMatchObject([
     { text: "Home" },
     { label: "Office", text: "200 Harbor Way", remainingUses: 1 },
@@ -50,15 +51,15 @@ it("appends a labeled entry with limited uses", async () => {
 it("keeps the text when the kind is switched and switched back", async () => {
   await renderNewEntry();
   await fillField("Text", "Draft");
-  await pressControl("Link", "radio");
-  await pressControl("Text", "radio");
+  await pressControl("radio", "Link");
+  await pressControl("radio", "Text");
   expect(screen.getByLabelText("Text")).toHaveDisplayValue("Draft");
 });
 
 it("asks before it discards a change", async () => {
   await renderNewEntry();
   await fillField("Label", "Office");
-  await pressControl("Back");
+  await pressButton("Back");
   expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();
 });
 
@@ -66,9 +67,9 @@ it("deletes an entry after a confirmation", async () => {
   const services = await renderTriggerEditor([
     buildTrigger("::addr", ["Home", "Office"]),
   ]);
-  await pressControl("Home");
-  await pressControl("Delete entry");
-  await pressControl("Delete");
+  await pressButton("Home");
+  await pressButton("Delete entry");
+  await pressButton("Delete");
   expect((await submitTrigger(services, "::addr")).entries).toMatchObject([
     { text: "Office" },
   ]);
@@ -79,7 +80,7 @@ it("keeps a use that was counted while it was open", async () => {
     { kind: "text", text: "Old", remainingUses: 3 },
   ]);
   const services = await renderTriggerEditor([trigger], { premium: true });
-  await pressControl(/Entry options/);
+  await pressButton(/Entry options/);
   await fillField("Text", "New");
   const entries = [{ ...trigger.entries[0], remainingUses: 2 }];
   await act(() => addTriggers(services, [{ ...trigger, entries }]));
@@ -91,7 +92,7 @@ it("keeps a use that was counted while it was open", async () => {
 describe("a link", () => {
   async function renderLinkEntry(url) {
     const services = await renderNewEntry();
-    await pressControl("Link", "radio");
+    await pressControl("radio", "Link");
     await fillField("Web address", url);
     return services;
   }
@@ -105,7 +106,7 @@ describe("a link", () => {
 
   it("can be opened", async () => {
     const { platform } = await renderLinkEntry("example.com");
-    await pressControl("Open link");
+    await pressButton("Open link");
     expect(platform.device.store.getState().openedUrl).toBe(
       "https://example.com",
     );
@@ -113,7 +114,7 @@ describe("a link", () => {
 
   it("is refused when it is no address", async () => {
     await renderLinkEntry("not a link");
-    await pressControl("Done");
+    await pressButton("Done");
     expect(
       screen.getByText("Enter an address like example.com"),
     ).toBeOnTheScreen();
@@ -124,8 +125,8 @@ describe("a file", () => {
   async function renderFileEntry(name, mimeType) {
     const services = await renderNewEntry();
     await setPickedFile(services, name, mimeType);
-    await pressControl("File", "radio");
-    await pressControl("Choose a file");
+    await pressControl("radio", "File");
+    await pressButton("Choose a file");
     await screen.findByText(name);
     return services;
   }
@@ -142,7 +143,7 @@ describe("a file", () => {
   it("can be replaced", async () => {
     const services = await renderFileEntry("old.pdf", "application/pdf");
     await setPickedFile(services, "new.pdf", "application/pdf");
-    await pressControl("Replace");
+    await pressButton("Replace");
     await screen.findByText("new.pdf");
     expect(await submitEntries(services)).toMatchObject([
       { fileName: "new.pdf" },
@@ -162,7 +163,7 @@ describe("a file", () => {
 
   it("is kept while the Trigger editor stays open for a day", async () => {
     const services = await renderFileEntry("cv.pdf", "application/pdf");
-    await pressControl("Done");
+    await pressButton("Done");
     await resumeAppAfter(services, millisecondsInDay);
     const { entries } = await submitTrigger(services, "::new");
     expect(await getStoredSize(services, entries[0])).toBe(4);
@@ -170,8 +171,8 @@ describe("a file", () => {
 
   it("is deleted a day after its draft was discarded", async () => {
     const services = await renderFileEntry("cv.pdf", "application/pdf");
-    await pressControl("Back");
-    await pressControl("Discard");
+    await pressButton("Back");
+    await pressButton("Discard");
     await resumeAppAfter(services, millisecondsInDay);
     const entriesUri = services.entryFiles.getFileUri(ENTRIES_DIRECTORY);
     expect(
@@ -187,7 +188,7 @@ describe("a file", () => {
       "application/pdf",
       MAX_FILE_SIZE_BYTES + 1,
     );
-    await pressControl("Replace");
+    await pressButton("Replace");
     await screen.findByText("This file is larger than 25 MB");
     expect(await submitEntries(services)).toMatchObject([
       { fileName: "old.pdf" },
@@ -199,15 +200,15 @@ describe("a file", () => {
     jest
       .spyOn(platform.filePicker, "pickFile")
       .mockRejectedValue(new Error("EIO"));
-    await pressControl("PDF", "radio");
-    await pressControl("Choose a PDF");
+    await pressControl("radio", "PDF");
+    await pressButton("Choose a PDF");
     expect(await screen.findByText("File could not be read")).toBeOnTheScreen();
   });
 
   it("is required", async () => {
     await renderNewEntry();
-    await pressControl("Image", "radio");
-    await pressControl("Done");
+    await pressControl("radio", "Image");
+    await pressButton("Done");
     expect(screen.getByText("Choose a file first")).toBeOnTheScreen();
   });
 });

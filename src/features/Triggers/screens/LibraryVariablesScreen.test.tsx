@@ -5,7 +5,8 @@ import {
   buildTrigger,
 } from "../../../../dev/testing/buildTrigger";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
-import { fillField, pressControl } from "../../../../dev/testing/editorActions";
+import { fillField } from "../../../../dev/testing/editorActions";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
 
 async function renderVariables() {
@@ -21,8 +22,8 @@ async function renderVariables() {
     buildTrigger("::c", ["\\{var:team}"]),
   ]);
   await renderApp(services);
-  await pressControl("More options");
-  await pressControl("Variables");
+  await pressButton("More options");
+  await pressButton("Variables");
   return services;
 }
 
@@ -35,10 +36,10 @@ it("shows the number of triggers that use a variable", async () => {
 
 it("lists a new variable", async () => {
   await renderVariables();
-  await pressControl("New variable");
+  await pressButton("New variable");
   await fillField("Name", "city");
   await fillField("Value", "Portland");
-  await pressControl("Save");
+  await pressButton("Save");
   expect(await screen.findByRole("button", { name: /city/ })).toHaveTextContent(
     /Portland/,
   );
@@ -46,17 +47,17 @@ it("lists a new variable", async () => {
 
 it("refuses a name that is taken and keeps the value", async () => {
   await renderVariables();
-  await pressControl("New variable");
+  await pressButton("New variable");
   await fillField("Name", "Team");
   await fillField("Value", "Sales");
-  await pressControl("Save");
+  await pressButton("Save");
   await screen.findByText("You already have a variable with this name");
   expect(screen.getByLabelText("Value")).toHaveDisplayValue("Sales");
 });
 
 it("asks before Back discards a change", async () => {
   const { platform } = await renderVariables();
-  await pressControl(/team/);
+  await pressButton(/team/);
   await fillField("Value", "Sales");
   await act(() => platform.device.pressBack());
   expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();
@@ -64,10 +65,10 @@ it("asks before Back discards a change", async () => {
 
 it("deletes a variable after saying how many triggers use it", async () => {
   const { variables } = await renderVariables();
-  await pressControl(/team/);
-  await pressControl("Delete");
+  await pressButton(/team/);
+  await pressButton("Delete");
   await screen.findByText(/used in 2 triggers/);
-  await pressControl("Delete");
+  await pressButton("Delete");
   await screen.findByText("No variables yet");
   expect(variables.store.getState().variables).toEqual([]);
 });

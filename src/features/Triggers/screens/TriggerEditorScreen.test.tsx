@@ -11,6 +11,7 @@ import {
   renderTriggerEditor,
   submitTrigger,
 } from "../../../../dev/testing/editorActions";
+import { pressButton } from "../../../../dev/testing/pressButton";
 
 describe("a new trigger", () => {
   it("starts with the prefix as its keyword", async () => {
@@ -30,7 +31,7 @@ describe("a new trigger", () => {
   it("shows an error for each invalid field", async () => {
     await renderTriggerEditor();
     await fillField("Keyword", "sig");
-    await pressControl("Save");
+    await pressButton("Save");
     expect(
       await screen.findByText("Start the keyword with ::"),
     ).toBeOnTheScreen();
@@ -40,8 +41,8 @@ describe("a new trigger", () => {
   it("asks before it is discarded", async () => {
     await renderTriggerEditor();
     await fillField("Text", "Draft");
-    await pressControl("Back");
-    await pressControl("Keep editing");
+    await pressButton("Back");
+    await pressButton("Keep editing");
     expect(screen.getByLabelText("Text")).toHaveDisplayValue("Draft");
   });
 
@@ -52,7 +53,7 @@ describe("a new trigger", () => {
       .mockRejectedValue(new Error("SQLITE_FULL"));
     await fillField("Keyword", "::sig");
     await fillField("Text", "Draft");
-    await pressControl("Save");
+    await pressButton("Save");
     expect(await screen.findByText(/That didn't work/)).toBeOnTheScreen();
     expect(screen.getByLabelText("Text")).toHaveDisplayValue("Draft");
   });
@@ -61,7 +62,7 @@ describe("a new trigger", () => {
 describe("a stored trigger", () => {
   it("closes without a question when unchanged", async () => {
     await renderTriggerEditor([buildTrigger("::sig")]);
-    await pressControl("Back");
+    await pressButton("Back");
     expect(
       await screen.findByRole("tab", { name: "Triggers" }),
     ).toBeOnTheScreen();
@@ -71,8 +72,8 @@ describe("a stored trigger", () => {
     const services = await renderTriggerEditor([buildTrigger("::sig")], {
       premium: true,
     });
-    await pressControl("Favorite", "switch");
-    await pressControl(/Temporary/, "switch");
+    await pressControl("switch", "Favorite");
+    await pressControl("switch", /Temporary/);
     await fillField("Number of uses", "2");
     expect(await submitTrigger(services, "::sig")).toMatchObject({
       favorite: true,
@@ -87,7 +88,7 @@ describe("a stored trigger", () => {
         buildTrigger("::sig", ["Hi"], { remainingUses: 2 }),
       ]);
       await fillField("Number of uses", text);
-      await pressControl("Save");
+      await pressButton("Save");
       expect(screen.getByText(/whole number from 1 to 9999/)).toBeOnTheScreen();
     },
   );
@@ -101,8 +102,8 @@ describe("a stored trigger", () => {
     const services = await renderTriggerEditor([
       buildTrigger("::addr", ["Home", "Office"]),
     ]);
-    await pressControl("Move or delete Office");
-    await pressControl("Move up");
+    await pressButton("Move or delete Office");
+    await pressButton("Move up");
     expect(await submitTrigger(services, "::addr")).toMatchObject({
       entries: [{ text: "Office" }, { text: "Home" }],
     });
@@ -110,8 +111,8 @@ describe("a stored trigger", () => {
 
   it("is deleted after a confirmation", async () => {
     const { library } = await renderTriggerEditor([buildTrigger("::sig")]);
-    await pressControl("Delete trigger");
-    await pressControl("Delete");
+    await pressButton("Delete trigger");
+    await pressButton("Delete");
     await screen.findByText("No triggers yet");
     expect(library.store.getState().triggers.size).toBe(0);
   });
@@ -148,21 +149,21 @@ describe("the free plan", () => {
       buildTrigger(keyword),
     );
     await act(() => addTriggers(services, triggers));
-    await pressControl("Save");
+    await pressButton("Save");
     await screen.findByText("You have used your 3 free triggers.");
     return services;
   }
 
   it("stops a fourth trigger and keeps the draft", async () => {
     const { library } = await saveFourthTrigger();
-    await pressControl("Close");
+    await pressButton("Close");
     expect(screen.getByLabelText("Text")).toHaveDisplayValue("Draft");
     expect(library.store.getState().triggers.size).toBe(3);
   });
 
   it("saves the stopped draft after a purchase", async () => {
     const services = await saveFourthTrigger();
-    await pressControl(/^Buy/);
+    await pressButton(/^Buy/);
     expect(await submitTrigger(services, "::d")).toMatchObject({
       entries: [{ text: "Draft" }],
     });
@@ -171,9 +172,9 @@ describe("the free plan", () => {
   it("stops a sixth entry and keeps the draft", async () => {
     await renderTriggerEditor([buildTrigger("::five", [..."abcde"])]);
     await fillField("Keyword", "::renamed");
-    await pressControl("Add entry");
+    await pressButton("Add entry");
     await screen.findByText("A free trigger holds up to 5 entries.");
-    await pressControl("Close");
+    await pressButton("Close");
     expect(screen.getByLabelText("Keyword")).toHaveDisplayValue("::renamed");
   });
 
@@ -184,7 +185,7 @@ describe("the free plan", () => {
     "opens the Paywall from the %s %s",
     async (role, name, reason) => {
       await renderTriggerEditor();
-      await pressControl(name, role);
+      await pressControl(role, name);
       expect(await screen.findByText(reason)).toBeOnTheScreen();
     },
   );

@@ -15,6 +15,8 @@ import {
   createTestServices,
   setPremium,
 } from "../../../../dev/testing/createTestServices";
+import { pressControl } from "../../../../dev/testing/editorActions";
+import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
 import { planCategoryDeletion } from "../domain/categories";
 import { findTriggerByKeyword } from "../domain/libraryState";
@@ -44,10 +46,6 @@ function getCard(keyword) {
 
 function getStoredTrigger({ library }, keyword) {
   return findTriggerByKeyword(library.store.getState(), keyword);
-}
-
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 function searchFor(query) {
@@ -105,7 +103,7 @@ describe("a card", () => {
 
   it("toggles the favorite", async () => {
     const services = await renderList();
-    await pressControl("button", "Add ::sig to favorites");
+    await pressButton("Add ::sig to favorites");
     expect(getStoredTrigger(services, "::sig").favorite).toBe(true);
   });
 });
@@ -144,7 +142,7 @@ describe("search and filters", () => {
     await renderList();
     await pressControl("radio", "Work");
     await searchFor("zebra");
-    await pressControl("button", "Show all triggers");
+    await pressButton("Show all triggers");
     expect(getListedKeywords()).toEqual(["::addr", "::sig", "::wifi"]);
   });
 
@@ -161,14 +159,14 @@ describe("search and filters", () => {
 describe("sorting", () => {
   it("applies the chosen sort", async () => {
     await renderList();
-    await pressControl("button", "Sort");
+    await pressButton("Sort");
     await pressControl("radio", /Most used/);
     expect(getListedKeywords()).toEqual(["::wifi", "::addr", "::sig"]);
   });
 
   it("remembers the sort after a restart", async () => {
     const { platform } = await renderList();
-    await pressControl("button", "Sort");
+    await pressButton("Sort");
     await pressControl("radio", /Recent/);
     const { settings } = await createTestServices({ platform });
     expect(settings.store.getState().triggerSort).toBe("recent");
@@ -197,8 +195,8 @@ describe("sorting", () => {
     await renderList({ triggerSort: "manual" });
     await searchFor("office");
     await selectTrigger("::addr");
-    await pressControl("button", "More options");
-    await pressControl("button", "Move to top");
+    await pressButton("More options");
+    await pressButton("Move to top");
     await searchFor("");
     expect(getListedKeywords()).toEqual(["::addr", "::sig", "::wifi"]);
   });
@@ -221,7 +219,7 @@ describe("a selection", () => {
     await renderList();
     await selectTrigger("::addr");
     await pressControl("checkbox", /::wifi/);
-    await pressControl("button", "Move to category");
+    await pressButton("Move to category");
     await userEvent.press(
       within(await screen.findByTestId("sheet")).getByRole("radio", {
         name: "Work",
@@ -235,8 +233,8 @@ describe("a selection", () => {
     await renderList();
     await selectTrigger("::addr");
     await pressControl("checkbox", /::wifi/);
-    await pressControl("button", "Delete");
-    await pressControl("button", "Delete");
+    await pressButton("Delete");
+    await pressButton("Delete");
     expect(getListedKeywords()).toEqual(["::sig"]);
   });
 
@@ -258,7 +256,7 @@ describe("a selection", () => {
   it("duplicates one trigger", async () => {
     await renderList();
     await selectTrigger("::sig");
-    await pressControl("button", "Duplicate");
+    await pressButton("Duplicate");
     expect(getCard("::copy-sig")).toHaveTextContent(/Best regardsWork/);
   });
 });
@@ -266,14 +264,14 @@ describe("a selection", () => {
 describe("at the free limit", () => {
   it("opens the Paywall from New trigger", async () => {
     await renderList({ premium: false });
-    await pressControl("button", "New trigger");
+    await pressButton("New trigger");
     expect(await screen.findByText("Restore purchases")).toBeOnTheScreen();
   });
 
   it("opens the Paywall from Duplicate", async () => {
     await renderList({ premium: false });
     await selectTrigger("::sig");
-    await pressControl("button", "Duplicate");
+    await pressButton("Duplicate");
     expect(await screen.findByText("Restore purchases")).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import {
   pressControl,
   renderTriggerEditor,
 } from "../../../../../dev/testing/editorActions";
+import { pressButton } from "../../../../../dev/testing/pressButton";
 
 const getTextField = () => screen.getByLabelText("Text");
 const getPreview = () => screen.getByTestId("template-preview");
@@ -28,34 +29,34 @@ describe("the insert buttons", () => {
     await fireEvent(getTextField(), "selectionChange", {
       nativeEvent: { selection: { start: 2, end: 3 } },
     });
-    await pressControl("Cursor");
+    await pressButton("Cursor");
     expect(getTextField()).toHaveDisplayValue("a {cursor} c");
   });
 
   it("insert a date with an offset and a pattern", async () => {
     await renderTemplate("Due ");
-    await pressControl("Date");
-    await pressControl("In a week", "radio");
-    await pressControl(/yyyy-MM-dd/);
+    await pressButton("Date");
+    await pressControl("radio", "In a week");
+    await pressButton(/yyyy-MM-dd/);
     expect(getTextField()).toHaveDisplayValue("Due {date+1w:yyyy-MM-dd}");
   });
 
   it("insert a custom time", async () => {
     await renderTemplate("At ");
-    await pressControl("Time");
-    await pressControl(/Custom/);
+    await pressButton("Time");
+    await pressButton(/Custom/);
     await fillField("From now", "-2");
-    await pressControl("Hours", "radio");
-    await pressControl("Insert");
+    await pressControl("radio", "Hours");
+    await pressButton("Insert");
     expect(getTextField()).toHaveDisplayValue("At {time-2h:HH:mm}");
   });
 
   it("insert a variable that is created on the way", async () => {
     await renderTemplate("Call ");
-    await pressControl("Variable");
-    await pressControl(/New variable/);
+    await pressButton("Variable");
+    await pressButton(/New variable/);
     await fillField("Name", "phone");
-    await pressControl("Save");
+    await pressButton("Save");
     expect(
       await screen.findByDisplayValue("Call {var:phone}"),
     ).toBeOnTheScreen();
@@ -63,29 +64,29 @@ describe("the insert buttons", () => {
 
   it("insert a trigger that is found by its text", async () => {
     await renderTemplate("At ");
-    await pressControl("Trigger");
+    await pressButton("Trigger");
     await fillField("Search triggers", "maple");
     expect(screen.queryByText("::sig")).toBeNull();
-    await pressControl(/::addr/);
+    await pressButton(/::addr/);
     expect(getTextField()).toHaveDisplayValue("At {trigger:addr}");
   });
 
   it("insert a prompt with a default value", async () => {
     await renderTemplate("Hi ");
-    await pressControl("Fill-in");
+    await pressButton("Fill-in");
     await fillField("Ask for", "Name");
     await fillField("Default answer", "Ana");
-    await pressControl("Insert");
+    await pressButton("Insert");
     expect(getTextField()).toHaveDisplayValue("Hi [input:Name=Ana]");
   });
 
   it("insert a prompt with choices", async () => {
     await renderTemplate("In ");
-    await pressControl("Fill-in");
-    await pressControl("Pick from a list", "radio");
+    await pressButton("Fill-in");
+    await pressControl("radio", "Pick from a list");
     await fillField("Ask for", "Size");
     await fillField("Choices", "S\nM");
-    await pressControl("Insert");
+    await pressButton("Insert");
     expect(getTextField()).toHaveDisplayValue("In [input:Size=S|M]");
   });
 
@@ -110,9 +111,9 @@ describe("the preview", () => {
 
   it("shows the value of a variable created from its warning", async () => {
     await renderTemplate("Team {var:team}");
-    await pressControl(/No variable is called team/);
+    await pressButton(/No variable is called team/);
     await fillField("Value", "Ops");
-    await pressControl("Save");
+    await pressButton("Save");
     expect(await screen.findByText("Team Ops")).toBeOnTheScreen();
   });
 
