@@ -9,10 +9,10 @@ import { Sheet } from "@/common/components/Sheet";
 import { renderSegment } from "../domain/renderTemplate";
 import type { DateSegment } from "../domain/segments";
 import { formatToken } from "../domain/writeTemplate";
+import { useRenderContext } from "../services/useRenderContext";
 import { ChipRow } from "./ChipRow";
 import { CustomDateDialog } from "./CustomDateDialog";
 import type { TokenPickerProps } from "./tokenPickerProps";
-import { useRenderContext } from "../services/useRenderContext";
 
 const OFFSETS = {
   date: [

@@ -8,8 +8,8 @@ import { truncateText } from "@/common/utils/text";
 
 import { type RenderContext, renderSegment } from "../domain/renderTemplate";
 import type { FlatSegment } from "../domain/segments";
-import { TokenLabel } from "./TokenLabel";
 import { useRenderContext } from "../services/useRenderContext";
+import { TokenLabel } from "./TokenLabel";
 
 const MAX_PREVIEW_LENGTH = 2000;
 const CARET = "|";

@@ -19,7 +19,6 @@ import { FileField } from "../components/editor/FileField";
 import { KindSelector } from "../components/editor/KindSelector";
 import { LinkField } from "../components/editor/LinkField";
 import { TemplateField } from "../components/editor/TemplateField";
-import { useDeleteEntry } from "../services/useDeleteEntry";
 import { UsesSetting } from "../components/editor/UsesSetting";
 import {
   buildFormEntry,
@@ -28,6 +27,7 @@ import {
 } from "../domain/entryForm";
 import { validateEntry } from "../domain/validateTrigger";
 import { createTextEntry, isBlankEntry } from "../services/triggerDraftStore";
+import { useDeleteEntry } from "../services/useDeleteEntry";
 
 export function EntryEditorScreen({
   route,

@@ -20,12 +20,12 @@ import { NoResults } from "../components/list/NoResults";
 import { SelectionBar } from "../components/list/SelectionBar";
 import { SortableTriggerList } from "../components/list/SortableTriggerList";
 import { TriggerListItem } from "../components/list/TriggerListItem";
-import { useTriggerActions } from "../services/useTriggerActions";
 import { useTriggerQuery } from "../components/list/useTriggerQuery";
 import { useTriggerSelection } from "../components/list/useTriggerSelection";
 import { VirtualizedTriggerList } from "../components/list/VirtualizedTriggerList";
 import type { Trigger } from "../domain/models";
 import { useLibrary } from "../services/useLibrary";
+import { useTriggerActions } from "../services/useTriggerActions";
 
 interface TriggersScreenProps {
   /** A card from a higher feature, drawn above the list. */

@@ -11,9 +11,9 @@ import { SPACING, TOUCH_TARGET_SIZE } from "@/common/theme/metrics";
 
 import type { Entry } from "../../domain/models";
 import type { DraftSession } from "../../services/triggerDraftStore";
+import { useDeleteEntry } from "../../services/useDeleteEntry";
 import { EntryMenu } from "./EntryMenu";
 import { EntryRow } from "./EntryRow";
-import { useDeleteEntry } from "../../services/useDeleteEntry";
 
 // The grid is not virtualized, and an import can give a trigger many entries.
 const PAGE_SIZE = 30;

@@ -6,10 +6,10 @@ import { Notice } from "@/common/components/Notice";
 import { useServices } from "@/common/services/useServices";
 import { useIsPremium } from "@/features/Premium/services/useIsPremium";
 import { TemplatePreview } from "@/features/Templates/components/TemplatePreview";
-import { useRenderContext } from "@/features/Templates/services/useRenderContext";
 import { VariableDialog } from "@/features/Templates/components/VariableDialog";
 import { findTokens } from "@/features/Templates/domain/findTokens";
 import { flattenTemplate } from "@/features/Templates/domain/flattenTemplate";
+import { useRenderContext } from "@/features/Templates/services/useRenderContext";
 
 import type { TriggerDraft } from "../../domain/models";
 import { resolveReference } from "../../domain/references";

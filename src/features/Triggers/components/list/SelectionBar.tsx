@@ -10,10 +10,10 @@ import { createStylesHook } from "@/common/theme/useTheme";
 
 import type { Trigger } from "../../domain/models";
 import { useDeleteTriggers } from "../../services/useDeleteTriggers";
+import { useTriggerActions } from "../../services/useTriggerActions";
 import { CategoryPicker } from "../CategoryPicker";
 import { type MenuItem, MenuSheet } from "../MenuSheet";
 import { listMoves } from "../moves";
-import { useTriggerActions } from "../../services/useTriggerActions";
 import type { TriggerSelection } from "./useTriggerSelection";
 
 interface SelectionBarProps {

@@ -10,8 +10,8 @@ import { useServices } from "@/common/services/useServices";
 import { MOTION_MS } from "@/common/theme/metrics";
 
 import type { Trigger } from "../../domain/models";
-import { CARD_GAP, listStyles } from "./listStyles";
 import { useTriggerActions } from "../../services/useTriggerActions";
+import { CARD_GAP, listStyles } from "./listStyles";
 
 // The sortable grid mounts every item, so a long list is shown a page at a time.
 const PAGE_SIZE = 40;

@@ -9,8 +9,8 @@ import { TOUCH_TARGET_SIZE } from "@/common/theme/metrics";
 
 import type { Trigger } from "../../domain/models";
 import { useLibrary } from "../../services/useLibrary";
-import { TriggerCard } from "./TriggerCard";
 import { useTriggerActions } from "../../services/useTriggerActions";
+import { TriggerCard } from "./TriggerCard";
 
 interface TriggerListItemProps {
   trigger: Trigger;
