@@ -1,5 +1,10 @@
 import type { Trigger } from "@/features/Triggers/domain/models";
-import { act, screen, userEvent } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
 
 import { settlePendingWork } from "../fakes/fakeClock";
 import { addTriggers } from "./buildTrigger";
@@ -12,6 +17,16 @@ export async function pressControl(
   name: string | RegExp,
 ): Promise<void> {
   await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+/** Presses a button twice before React renders, as on a busy JS thread. */
+export async function pressButtonTwice(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+    await settlePendingWork();
+  });
 }
 
 /** Leaves the app for `elapsedMs`, then returns to it. */

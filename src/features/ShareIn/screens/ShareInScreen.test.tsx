@@ -10,6 +10,7 @@ import {
 } from "../../../../dev/testing/buildTrigger";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
 import {
+  pressButtonTwice,
   pressControl,
   resumeAppAfter,
 } from "../../../../dev/testing/editorActions";
@@ -108,6 +109,12 @@ describe("an existing trigger", () => {
   it("gains an entry", async () => {
     const getTexts = await openShareForAddress();
     await pressButton("Save");
+    expect(getTexts()).toEqual(["Home", "Office", "Cabin"]);
+  });
+
+  it("gains one entry on a double tap", async () => {
+    const getTexts = await openShareForAddress();
+    await pressButtonTwice("Save");
     expect(getTexts()).toEqual(["Home", "Office", "Cabin"]);
   });
 

@@ -7,6 +7,7 @@ import {
 import { setPremium } from "../../../../dev/testing/createTestServices";
 import {
   fillField,
+  pressButtonTwice,
   pressControl,
   renderTriggerEditor,
   submitTrigger,
@@ -115,6 +116,34 @@ describe("a stored trigger", () => {
     await pressButton("Delete");
     await screen.findByText("No triggers yet");
     expect(library.store.getState().triggers.size).toBe(0);
+  });
+});
+
+describe("a double tap", () => {
+  it("on Save stores one trigger", async () => {
+    const { library } = await renderTriggerEditor();
+    await fillField("Keyword", "::sig");
+    await fillField("Text", "Best regards");
+    await pressButtonTwice("Save");
+    await screen.findByRole("tab", { name: "Triggers" });
+    expect(library.store.getState().triggers.size).toBe(1);
+  });
+
+  it("on Done closes only the Entry editor", async () => {
+    await renderTriggerEditor([buildTrigger("::addr", ["Home", "Office"])]);
+    await pressButton("Home");
+    await pressButtonTwice("Done");
+    expect(
+      screen.getByRole("heading", { name: "Edit trigger" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("on a card opens one editor", async () => {
+    await renderTriggerEditor([buildTrigger("::sig")]);
+    await pressButton("Back");
+    await pressButtonTwice(/^::sig/);
+    await pressButton("Back");
+    expect(screen.getByRole("tab", { name: "Triggers" })).toBeOnTheScreen();
   });
 });
 
