@@ -1,4 +1,5 @@
 import type { Trigger } from "./models";
+import type { TriggerUpdate } from "./planTriggersUpdate";
 
 export type TriggerFilter =
   | { type: "all" }
@@ -7,6 +8,12 @@ export type TriggerFilter =
   | { type: "category"; categoryId: string | null };
 
 export const NO_FILTER: TriggerFilter = { type: "all" };
+
+/** The values that a trigger needs in order to pass `filter`. */
+export function getFilterFields(filter: TriggerFilter): TriggerUpdate {
+  if (filter.type === "category") return { categoryId: filter.categoryId };
+  return filter.type === "favorites" ? { favorite: true } : {};
+}
 
 export function filterTriggers(
   triggers: readonly Trigger[],

@@ -29,6 +29,14 @@ describe("a new trigger", () => {
     });
   });
 
+  it("is confirmed by a message", async () => {
+    const services = await renderTriggerEditor();
+    await fillField("Keyword", "::sig");
+    await fillField("Text", "Best regards");
+    await submitTrigger(services, "::sig");
+    expect(screen.getByText("Trigger saved")).toBeOnTheScreen();
+  });
+
   it("shows an error for each invalid field", async () => {
     await renderTriggerEditor();
     await fillField("Keyword", "sig");

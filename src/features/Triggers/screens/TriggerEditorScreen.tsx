@@ -74,6 +74,9 @@ export function TriggerEditorScreen({
       else if (result.errors.entries) textRef.current?.focus();
       else usesRef.current?.focus();
     }
+    // In a long list, a new trigger is usually out of sight.
+    if (result.status === "saved" && !openedTrigger)
+      feedback.showMessage(t("trigger.saved"));
     return result.status === "saved";
   };
   /** Closes the editor once `write` resolves to true. */

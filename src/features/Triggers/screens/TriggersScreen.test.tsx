@@ -15,7 +15,11 @@ import {
   createTestServices,
   setPremium,
 } from "../../../../dev/testing/createTestServices";
-import { pressControl } from "../../../../dev/testing/editorActions";
+import {
+  fillField,
+  pressControl,
+  submitTrigger,
+} from "../../../../dev/testing/editorActions";
 import { pressButton } from "../../../../dev/testing/pressButton";
 import { renderApp } from "../../../../dev/testing/renderApp";
 import { planCategoryDeletion } from "../domain/categories";
@@ -144,6 +148,18 @@ describe("search and filters", () => {
     await searchFor("zebra");
     await pressButton("Show all triggers");
     expect(getListedKeywords()).toEqual(["::addr", "::sig", "::wifi"]);
+  });
+
+  it.each([
+    ["Work", { categoryId: WORK.id, favorite: false }],
+    ["Favorites", { categoryId: null, favorite: true }],
+  ])("creates a trigger that passes the filter %s", async (name, expected) => {
+    const services = await renderList();
+    await pressControl("radio", name);
+    await pressButton("New trigger");
+    await fillField("Keyword", "::new");
+    await fillField("Text", "Hello");
+    expect(await submitTrigger(services, "::new")).toMatchObject(expected);
   });
 
   it("drops the filter of a deleted category", async () => {

@@ -23,6 +23,7 @@ import { TriggerListItem } from "../components/list/TriggerListItem";
 import { useTriggerQuery } from "../components/list/useTriggerQuery";
 import { useTriggerSelection } from "../components/list/useTriggerSelection";
 import { VirtualizedTriggerList } from "../components/list/VirtualizedTriggerList";
+import { getFilterFields } from "../domain/filterTriggers";
 import type { Trigger } from "../domain/models";
 import { useLibrary } from "../services/useLibrary";
 import { useTriggerActions } from "../services/useTriggerActions";
@@ -57,9 +58,9 @@ export function TriggersScreen({ reminder }: TriggersScreenProps): ReactNode {
   );
 
   const handleCreate = (): void => {
-    // The search or the filter could hide the new trigger.
-    resetQuery();
-    createTrigger();
+    // Neither the search nor the filter may hide the new trigger.
+    setQuery("");
+    createTrigger(getFilterFields(filter));
   };
 
   const renderTrigger = (trigger: Trigger): ReactNode => (

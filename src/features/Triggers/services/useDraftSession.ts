@@ -22,8 +22,8 @@ export function useDraftSession(
       triggers.get(id) ?? {
         id,
         keyword: prefix,
-        categoryId: null,
-        favorite: false,
+        categoryId: params?.categoryId ?? null,
+        favorite: params?.favorite ?? false,
         remainingUses: null,
         entries: [createTextEntry(params?.initialText)],
       },

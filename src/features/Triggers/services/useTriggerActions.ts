@@ -14,7 +14,7 @@ import { saveTrigger } from "./saveTrigger";
 
 interface TriggerActions {
   /** Opens the editor, or the Paywall at the free limit. */
-  createTrigger: () => void;
+  createTrigger: (initialFields: TriggerUpdate) => void;
   editTrigger: (triggerId: string) => void;
   duplicateTrigger: (trigger: Trigger) => void;
   moveTrigger: (triggerId: string, offset: number) => void;
@@ -35,10 +35,10 @@ export function useTriggerActions(): TriggerActions {
 
   return {
     editTrigger,
-    createTrigger: () => {
+    createTrigger: (initialFields) => {
       const triggerCount = library.store.getState().triggers.size;
       if (premium.allowsCount("triggerLimit", triggerCount, triggerCount + 1))
-        navigation.navigate("TriggerEditor");
+        navigation.navigate("TriggerEditor", initialFields);
       else navigation.navigate("Paywall", { reason: "triggerLimit" });
     },
     duplicateTrigger: (trigger) =>

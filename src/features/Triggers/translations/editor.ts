@@ -4,6 +4,7 @@ export const editorTranslations = defineTranslations({
   en: {
     trigger: {
       createTitle: "New trigger",
+      saved: "Trigger saved",
       editTitle: "Edit trigger",
       noCategory: "None",
       favorite: "Favorite",
@@ -107,6 +108,7 @@ export const editorTranslations = defineTranslations({
   es: {
     trigger: {
       createTitle: "Nuevo atajo",
+      saved: "Atajo guardado",
       editTitle: "Editar atajo",
       noCategory: "Ninguna",
       favorite: "Favorito",
