@@ -32,6 +32,8 @@ test("a file", async ({ page }) => {
   await shareFiles(page, ["Ana Ruiz CV 2027.pdf"]);
   await page.getByRole("img", { name: "Ana Ruiz CV 2027.pdf" }).waitFor();
   await captureScreen(page, "share-in-file");
+  await page.getByRole("textbox").first().fill("::cv");
+  await captureScreen(page, "share-in-taken-keyword");
   await pressControl(page, "radio", "shareIn:destination.existing");
   await captureScreen(page, "share-in-search");
   await page.getByRole("searchbox").fill("cv");

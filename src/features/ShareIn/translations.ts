@@ -16,6 +16,7 @@ export const shareInTranslations = defineTranslations({
     moreMatches_one: "{{count}} more trigger. Search to find it.",
     moreMatches_other: "{{count, number}} more triggers. Search to find them.",
     chooseTrigger: "Choose the trigger to add this to",
+    useExisting: "You already have {{keyword}}. Add to it or replace an entry",
     changeTrigger: "Change",
     addEntry_one: "Add as a new entry",
     addEntry_other: "Add as {{count}} new entries",
@@ -50,6 +51,7 @@ export const shareInTranslations = defineTranslations({
     moreMatches_other:
       "Hay {{count, number}} atajos más. Usa la búsqueda para verlos.",
     chooseTrigger: "Elige el atajo al que quieres añadirlo",
+    useExisting: "Ya tienes {{keyword}}. Añade o reemplaza una entrada",
     changeTrigger: "Cambiar",
     addEntry_one: "Añadir como entrada nueva",
     addEntry_other: "Añadir como {{count}} entradas nuevas",

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -8,7 +8,7 @@ import { Notice } from "@/common/components/Notice";
 import { ScrollContent } from "@/common/components/ScrollContent";
 import { Section } from "@/common/components/Section";
 import { StackScreen } from "@/common/components/StackScreen";
-import { TextField } from "@/common/components/TextField";
+import { TextField, type TextFieldHandle } from "@/common/components/TextField";
 import { useServices } from "@/common/services/useServices";
 import { SPACING } from "@/common/theme/metrics";
 import { KeywordField } from "@/features/Triggers/components/KeywordField";
@@ -20,6 +20,7 @@ import type { ShareContents } from "../domain/share";
 import { useSaveShare } from "../services/useSaveShare";
 import { EntryPlacement } from "./EntryPlacement";
 import { FailureNotices } from "./FailureNotices";
+import { KeywordNotice } from "./KeywordNotice";
 import { SharePreview } from "./SharePreview";
 import { TriggerSearch } from "./TriggerSearch";
 
@@ -52,7 +53,13 @@ export function ShareForm({
   const [keyword, setKeyword] = useState(prefix);
   const [keywordError, setKeywordError] = useState<KeywordError>();
   const [destination, setDestination] = useState<Destination>({ type: "new" });
-  const { isSaving, saveShare } = useSaveShare(shareId, setKeywordError);
+  const keywordRef = useRef<TextFieldHandle>(null);
+  const { isSaving, saveShare } = useSaveShare(shareId, (error) => {
+    setKeywordError(error);
+    keywordRef.current?.focus();
+  });
+  const selectTrigger = (triggerId: string): void =>
+    setDestination({ ...NO_TRIGGER_CHOSEN, triggerId });
   const chosenTrigger =
     destination.type === "existing" && destination.triggerId
       ? triggers.get(destination.triggerId)
@@ -132,23 +139,25 @@ export function ShareForm({
             </View>
           )}
           {destination.type === "new" && (
-            <KeywordField
-              value={keyword}
-              error={keywordError}
-              onChangeText={(text) => {
-                setKeyword(text);
-                setKeywordError(undefined);
-              }}
-              onSubmitEditing={handleSave}
-            />
+            <>
+              <KeywordField
+                ref={keywordRef}
+                value={keyword}
+                error={keywordError}
+                onChangeText={(text) => {
+                  setKeyword(text);
+                  setKeywordError(undefined);
+                }}
+                onSubmitEditing={handleSave}
+              />
+              <KeywordNotice
+                shareId={shareId}
+                keyword={keyword.trim()}
+                onSelectTrigger={selectTrigger}
+              />
+            </>
           )}
-          {isSearching && (
-            <TriggerSearch
-              onSelect={(triggerId) =>
-                setDestination({ ...NO_TRIGGER_CHOSEN, triggerId })
-              }
-            />
-          )}
+          {isSearching && <TriggerSearch onSelect={selectTrigger} />}
           {destination.type === "existing" && chosenTrigger && (
             <EntryPlacement
               trigger={chosenTrigger}

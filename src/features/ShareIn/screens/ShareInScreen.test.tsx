@@ -90,6 +90,23 @@ describe("a new trigger", () => {
     ).toBeOnTheScreen();
   });
 
+  it("offers the trigger that has its keyword", async () => {
+    const services = await openApp([buildTrigger("::cv", ["Old"])]);
+    await shareText(services, "New");
+    await fireEvent.changeText(screen.getByLabelText("Keyword"), "::CV");
+    await pressButton(/You already have ::cv/);
+    expect(
+      screen.getByRole("radio", { name: "Replace “Old”" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("points out a keyword that is the start of another", async () => {
+    const services = await openApp([buildTrigger("::addr")]);
+    await shareText(services, "Order shipped");
+    await fireEvent.changeText(screen.getByLabelText("Keyword"), "::a");
+    expect(screen.getByText(/::a is the start of ::addr/)).toBeOnTheScreen();
+  });
+
   it("previews text that looks like a token as it was written", async () => {
     await shareText(await openApp(), "Due {date}");
     expect(screen.getByText("Due {date}")).toBeOnTheScreen();

@@ -16,9 +16,9 @@ import { INSERT_BAR_CLEARANCE } from "@/features/Templates/components/InsertButt
 
 import { DeleteButton } from "../components/editor/DeleteButton";
 import { EntriesSection } from "../components/editor/EntriesSection";
-import { KeywordOverlapNotice } from "../components/editor/KeywordOverlapNotice";
 import { TriggerOptions } from "../components/editor/TriggerOptions";
 import { KeywordField } from "../components/KeywordField";
+import { KeywordOverlapNotice } from "../components/KeywordOverlapNotice";
 import { validateKeyword } from "../domain/validateTrigger";
 import { saveTrigger } from "../services/saveTrigger";
 import {

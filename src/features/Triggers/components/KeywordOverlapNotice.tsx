@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/common/components/Notice";
 
-import { findKeywordOverlap } from "../../domain/keywordOverlap";
-import type { TriggerDraft } from "../../domain/models";
-import { useLibrary } from "../../services/useLibrary";
+import { findKeywordOverlap } from "../domain/keywordOverlap";
+import type { TriggerDraft } from "../domain/models";
+import { useLibrary } from "../services/useLibrary";
 
 export function KeywordOverlapNotice({
   id,
