@@ -40,20 +40,39 @@ export function buildKeywordIndex(
   };
 }
 
-function hasLongerKeyword(
+/** The index of the first keyword that sorts after `text`. */
+function findUpperBound(
   { sortedKeywords }: KeywordIndex,
-  normalizedText: string,
-): boolean {
-  // The keywords that extend a text sort directly after it.
+  text: string,
+): number {
   let lowIndex = 0;
   let highIndex = sortedKeywords.length;
   while (lowIndex < highIndex) {
     const middleIndex = (lowIndex + highIndex) >> 1;
-    if ((sortedKeywords[middleIndex] ?? "") > normalizedText)
-      highIndex = middleIndex;
+    if ((sortedKeywords[middleIndex] ?? "") > text) highIndex = middleIndex;
     else lowIndex = middleIndex + 1;
   }
-  return sortedKeywords[lowIndex]?.startsWith(normalizedText) ?? false;
+  return lowIndex;
+}
+
+/** The keywords that extend `normalizedText`, which sort directly after it. */
+export function listLongerKeywords(
+  index: KeywordIndex,
+  normalizedText: string,
+): string[] {
+  return index.sortedKeywords.slice(
+    findUpperBound(index, normalizedText),
+    findUpperBound(index, `${normalizedText}\uffff`),
+  );
+}
+
+function hasLongerKeyword(
+  index: KeywordIndex,
+  normalizedText: string,
+): boolean {
+  const nextKeyword =
+    index.sortedKeywords[findUpperBound(index, normalizedText)];
+  return nextKeyword?.startsWith(normalizedText) ?? false;
 }
 
 /** Whether a keyword equals `normalizedText` or starts with it. */

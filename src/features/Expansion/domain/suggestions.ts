@@ -1,5 +1,5 @@
 import { countCharacters, normalizeKeyword } from "@/common/utils/text";
-import type { Entry, Trigger } from "@/features/Triggers/domain/models";
+import type { Trigger } from "@/features/Triggers/domain/models";
 
 import {
   type Candidate,
@@ -7,14 +7,11 @@ import {
   type KeywordIndex,
   type KeywordMatch,
   listCandidates,
+  listLongerKeywords,
 } from "./keywordIndex";
 
 const MAX_SUGGESTION_COUNT = 8;
 const MAX_QUERY_LENGTH = 32;
-
-const EXACT_GROUP = 0;
-const STARTS_WITH_GROUP = 1;
-const CONTAINS_GROUP = 2;
 
 export interface Suggestion {
   trigger: Trigger;
@@ -22,63 +19,72 @@ export interface Suggestion {
   startIndex: number;
 }
 
-interface RankedTrigger {
-  trigger: Trigger;
-  group: number;
-}
+const searchTexts = new WeakMap<Trigger, string>();
 
-const normalizedLabels = new WeakMap<Entry, string>();
-
-function labelContains(entry: Entry, query: string): boolean {
-  if (entry.label === "") return false;
-  let label = normalizedLabels.get(entry);
-  if (label === undefined) {
-    label = normalizeKeyword(entry.label);
-    normalizedLabels.set(entry, label);
+/** The keyword without its prefix and the entry labels, normalized, one per line. */
+function getSearchText(trigger: Trigger, prefixLength: number): string {
+  let searchText = searchTexts.get(trigger);
+  if (searchText === undefined) {
+    searchText = trigger.normalizedKeyword.slice(prefixLength);
+    for (const { label } of trigger.entries)
+      if (label !== "") searchText += `\n${normalizeKeyword(label)}`;
+    searchTexts.set(trigger, searchText);
   }
-  return label.includes(query);
+  return searchText;
 }
 
-function compareRanks(first: RankedTrigger, second: RankedTrigger): number {
+function compareTriggers(first: Trigger, second: Trigger): number {
+  if (first.favorite !== second.favorite) return first.favorite ? -1 : 1;
   return (
-    first.group - second.group ||
-    Number(second.trigger.favorite) - Number(first.trigger.favorite) ||
-    second.trigger.useCount - first.trigger.useCount ||
-    (first.trigger.normalizedKeyword < second.trigger.normalizedKeyword
-      ? -1
-      : 1)
+    second.useCount - first.useCount ||
+    (first.normalizedKeyword < second.normalizedKeyword ? -1 : 1)
   );
 }
 
-function rankTriggers(index: KeywordIndex, typedText: string): Trigger[] {
+/** Keeping only the best few avoids sorting the library on each keystroke. */
+function keepIfAmongBest(bestTriggers: Trigger[], trigger: Trigger): void {
+  const lastTrigger = bestTriggers[MAX_SUGGESTION_COUNT - 1];
+  if (lastTrigger && compareTriggers(trigger, lastTrigger) > 0) return;
+  bestTriggers.push(trigger);
+  bestTriggers.sort(compareTriggers).splice(MAX_SUGGESTION_COUNT);
+}
+
+function findLongerTriggers(index: KeywordIndex, typedText: string): Trigger[] {
+  const bestTriggers: Trigger[] = [];
+  for (const keyword of listLongerKeywords(index, typedText)) {
+    const trigger = index.triggersByNormalizedKeyword.get(keyword);
+    if (trigger) keepIfAmongBest(bestTriggers, trigger);
+  }
+  return bestTriggers;
+}
+
+function findContainingTriggers(
+  index: KeywordIndex,
+  typedText: string,
+): Trigger[] {
   const prefixLength = index.normalizedPrefix.length;
   const query = typedText.slice(prefixLength);
+  const bestTriggers: Trigger[] = [];
+  for (const trigger of index.triggersByNormalizedKeyword.values()) {
+    if (
+      getSearchText(trigger, prefixLength).includes(query) &&
+      !trigger.normalizedKeyword.startsWith(typedText)
+    )
+      keepIfAmongBest(bestTriggers, trigger);
+  }
+  return bestTriggers;
+}
+
+function rankTriggers(index: KeywordIndex, typedText: string): Trigger[] {
+  const query = typedText.slice(index.normalizedPrefix.length);
   if (countCharacters(query) > MAX_QUERY_LENGTH) return [];
 
-  const hasMatchingLabel = (entry: Entry): boolean =>
-    labelContains(entry, query);
-
-  // Keeping only the best few avoids sorting the library on each keystroke.
-  const bestRanks: RankedTrigger[] = [];
-  for (const trigger of index.triggersByNormalizedKeyword.values()) {
-    const { normalizedKeyword, entries } = trigger;
-    const lastRank = bestRanks[MAX_SUGGESTION_COUNT - 1];
-    let group = CONTAINS_GROUP;
-    if (normalizedKeyword.startsWith(typedText))
-      group = normalizedKeyword === typedText ? EXACT_GROUP : STARTS_WITH_GROUP;
-    if (lastRank && group > lastRank.group) continue;
-    const isMatch =
-      group !== CONTAINS_GROUP ||
-      normalizedKeyword.includes(query, prefixLength) ||
-      entries.some(hasMatchingLabel);
-    if (!isMatch) continue;
-
-    const rank = { trigger, group };
-    if (lastRank && compareRanks(rank, lastRank) > 0) continue;
-    bestRanks.push(rank);
-    bestRanks.sort(compareRanks).splice(MAX_SUGGESTION_COUNT);
-  }
-  return bestRanks.map(({ trigger }) => trigger);
+  const exactTrigger = index.triggersByNormalizedKeyword.get(typedText);
+  const triggers = exactTrigger ? [exactTrigger] : [];
+  triggers.push(...findLongerTriggers(index, typedText));
+  if (triggers.length < MAX_SUGGESTION_COUNT)
+    triggers.push(...findContainingTriggers(index, typedText));
+  return triggers.slice(0, MAX_SUGGESTION_COUNT);
 }
 
 /** A word can hold the prefix more than once, as in `::a::b`. */
