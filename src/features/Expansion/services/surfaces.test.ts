@@ -203,6 +203,31 @@ describe("with a lock set", () => {
     });
   });
 
+  it("still offers the choices of a prompt", async () => {
+    const test = await typeKeyword("::orde");
+    test.services.lock.store.setState({ lockMode: "pin" });
+
+    await test.typeText("r");
+
+    expect(test.getScreen().overlays.prompts.fields[1].choices).toEqual([
+      "Post",
+      "Courier",
+    ]);
+  });
+
+  it("shows no content in the notification of a failed edit", async () => {
+    const test = await typeWithLock("::rat");
+    test.textExpander.store.setState({ ignoresEdits: true });
+
+    await test.typeText("e");
+    await test.advanceTime(2000);
+
+    expect(test.getScreen().notifications.message).toMatchObject({
+      title: "::rate couldn't be expanded here",
+      body: expect.not.stringContaining("90"),
+    });
+  });
+
   it("still expands", async () => {
     const test = await typeWithLock("::rate");
 
