@@ -20,7 +20,7 @@ import {
   type ExpandingFieldHandle,
 } from "../components/ExpandingField";
 import { MessageList } from "../components/MessageList";
-import { useHelperText } from "../components/useHelperText";
+import { useHelperText } from "../services/useHelperText";
 
 const MAX_CHIP_COUNT = 12;
 
