@@ -22,6 +22,10 @@ export function StackScreen({
 }: StackScreenProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // `goBack` closes the top screen, which after a double tap is another one.
+  const closeScreen = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
   return (
     <Screen>
       <View style={styles.header}>
@@ -29,7 +33,7 @@ export function StackScreen({
           icon="arrow-left"
           color="text"
           label={t("back")}
-          onPress={() => navigation.goBack()}
+          onPress={closeScreen}
         />
         <AppText
           role="heading"

@@ -49,7 +49,9 @@ export function PaywallScreen({
   const isPremium = useIsPremium();
   const [wasPremiumOnOpen] = useState(isPremium);
   const showsOwnedPlan = isPremium && wasPremiumOnOpen;
-  const closePaywall = (): void => navigation.goBack();
+  const closePaywall = (): void => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
 
   // Follows the entitlement, so that a pending purchase also closes the screen.
   // `goBack` closes the top screen, so it waits until this one has the focus.
