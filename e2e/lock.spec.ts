@@ -82,6 +82,30 @@ test("a share waits behind the lock", async ({ page }) => {
   await expect(fileName).toBeVisible();
 });
 
+test("a link waits behind the lock", async ({ page }) => {
+  const title = getApp(page).getByText("See your triggers expand");
+  await lockApp(page);
+  await page.evaluate(() =>
+    window.longhand.platform.device.incomingUrls.emit("longhand://try-it"),
+  );
+  await expect(title).toBeAttached();
+  await expect(title).toBeHidden();
+
+  await enterPin(page, PIN);
+  await expect(title).toBeVisible();
+});
+
+test("an open dialog waits behind the lock", async ({ page }) => {
+  const title = page.getByText("Discard changes?");
+  await openNewTrigger(page, "::hi", "Dear Ana");
+  await getButton(getApp(page), "Back").click();
+  await lockApp(page);
+  await expect(title).toBeHidden();
+
+  await enterPin(page, PIN);
+  await expect(title).toBeVisible();
+});
+
 test("expansion works while the app is locked", async ({ page }) => {
   await lockApp(page);
   await typeInHost(page, "::sig");

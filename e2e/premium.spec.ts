@@ -6,7 +6,7 @@ import {
   saveTrigger,
 } from "./support/editor";
 import { addTriggers, expect, openApp, test } from "./support/fixtures";
-import { getApp, getHost, typeInHost } from "./support/host";
+import { getApp, getHost, getHostMessage, typeInHost } from "./support/host";
 
 const FREE_KEYWORDS = ["::a", "::b", "::c"];
 
@@ -17,6 +17,12 @@ const fillFreePlan = (page) =>
   addTriggers(
     page,
     FREE_KEYWORDS.map((keyword) => [keyword]),
+  );
+
+const setEntitlement = (page, isOwned) =>
+  page.evaluate(
+    (isOwned) => window.longhand.platform.billing.setEntitlement(isOwned),
+    isOwned,
   );
 
 test.beforeEach(({ page }) => openApp(page));
@@ -79,4 +85,25 @@ test("a purchase removes the ad", async ({ page }) => {
   await getButton(app, "Buy · $4.99").click();
 
   await expect(app.getByText("Test ad")).not.toBeAttached();
+});
+
+test.describe("after Premium lapses with 4 triggers", () => {
+  test.beforeEach(async ({ page }) => {
+    await setEntitlement(page, true);
+    await fillFreePlan(page);
+    await addTriggers(page, [["::hi", ["Hi [input:Name]!"]]]);
+    await setEntitlement(page, false);
+  });
+
+  test("a template over the limit expands with empty values", async ({
+    page,
+  }) => {
+    await typeInHost(page, "::hi");
+    await expect(getHostMessage(page)).toHaveValue("Hi !");
+  });
+
+  test("a new trigger opens the Paywall", async ({ page }) => {
+    await getButton(getApp(page), "New trigger").click();
+    await expect(getLimitReason(page)).toBeVisible();
+  });
 });
