@@ -8,6 +8,7 @@ import {
   type ImportedTrigger,
   truncateCategoryName,
 } from "./importedTrigger";
+import { inlineEntry, type NestingScope } from "./inlineNesting";
 import { mergeVariables } from "./mergeVariables";
 import type {
   SkippedSnippet,
@@ -22,11 +23,7 @@ export interface Conflict {
 }
 
 /** What importing a file would do to a library. */
-export interface ImportPreview {
-  /** The library that the file was compared with. */
-  state: LibraryState;
-  /** Every trigger of the file, by normalized keyword. */
-  fileTriggers: ReadonlyMap<string, ImportedTrigger>;
+export interface ImportPreview extends NestingScope {
   added: ImportedTrigger[];
   conflicts: Conflict[];
   skipped: SkippedSnippet[];
@@ -47,6 +44,17 @@ export function createSkippedSnippet(
   };
 }
 
+/** An earlier import may have stored the entries with their nesting inlined. */
+function isAlreadyImported(
+  scope: NestingScope,
+  { imported, stored }: Conflict,
+): boolean {
+  const inlinedEntries = findNewEntries(imported.entries, stored).map((entry) =>
+    inlineEntry(scope, imported, entry),
+  );
+  return findNewEntries(inlinedEntries, stored).length === 0;
+}
+
 export function buildPreview(
   source: SourceFile,
   state: LibraryState,
@@ -62,21 +70,22 @@ export function buildPreview(
     renamedVariables,
   );
 
+  const scope = { state, fileTriggers: triggers };
   const added: ImportedTrigger[] = [];
   const conflicts: Conflict[] = [];
   for (const imported of triggers.values()) {
-    const { normalizedKeyword, entries } = imported;
-    const stored = state.triggersByNormalizedKeyword.get(normalizedKeyword);
+    const stored = state.triggersByNormalizedKeyword.get(
+      imported.normalizedKeyword,
+    );
     if (!stored) added.push(imported);
-    else if (findNewEntries(entries, stored).length > 0)
-      conflicts.push({ imported, stored });
-    else skipped.push(createSkippedSnippet(imported, "alreadyImported"));
+    else if (isAlreadyImported(scope, { imported, stored }))
+      skipped.push(createSkippedSnippet(imported, "alreadyImported"));
+    else conflicts.push({ imported, stored });
   }
 
   const categories = source.categories?.map(truncateCategoryName) ?? [];
   return {
-    state,
-    fileTriggers: triggers,
+    ...scope,
     added,
     conflicts,
     skipped,

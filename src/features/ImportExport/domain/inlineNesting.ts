@@ -8,7 +8,6 @@ import type { FlatSegment } from "@/features/Templates/domain/segments";
 import type { LibraryState } from "@/features/Triggers/domain/libraryState";
 import { resolveReference } from "@/features/Triggers/domain/references";
 
-import type { ImportPreview } from "./buildPreview";
 import { buildTemplate } from "./buildTemplate";
 import {
   getEntryValue,
@@ -16,6 +15,14 @@ import {
   type ImportedTrigger,
 } from "./importedTrigger";
 import { SkipError } from "./sourceFile";
+
+/** The triggers that a reference in an imported entry can name. */
+export interface NestingScope {
+  /** Every trigger of the file, by normalized keyword. */
+  fileTriggers: ReadonlyMap<string, ImportedTrigger>;
+  /** The library that the file is compared with. */
+  state: LibraryState;
+}
 
 function getSource(
   { normalizedKeyword }: ImportedTrigger,
@@ -29,7 +36,7 @@ function getSource(
 }
 
 function findFileTrigger(
-  { fileTriggers, state }: ImportPreview,
+  { fileTriggers, state }: NestingScope,
   reference: string,
 ): ImportedTrigger | undefined {
   return (
@@ -40,17 +47,38 @@ function findFileTrigger(
 
 /** Inlines nested triggers, preferring the file's to the library's. */
 export function flattenEntry(
-  preview: ImportPreview,
+  scope: NestingScope,
   trigger: ImportedTrigger,
   entry: ImportedEntry,
 ): FlatSegment[] {
   const template = flattenTemplate(getSource(trigger, entry), (reference) => {
-    const nested = findFileTrigger(preview, reference);
+    const nested = findFileTrigger(scope, reference);
     return nested?.entries[0]
       ? getSource(nested, nested.entries[0])
-      : resolveReference(preview.state, reference);
+      : resolveReference(scope.state, reference);
   });
   return template?.segments ?? [];
+}
+
+// A substring test, which spares parsing most of a large file.
+function hasReference({ text }: { text: string }): boolean {
+  return text.includes("{trigger:");
+}
+
+/** Returns `entry` itself when it nests nothing, or cannot be written inlined. */
+export function inlineEntry(
+  scope: NestingScope,
+  trigger: ImportedTrigger,
+  entry: ImportedEntry,
+): ImportedEntry {
+  if (entry.kind !== "text" || !hasReference(entry)) return entry;
+  try {
+    const text = buildTemplate(flattenEntry(scope, trigger, entry));
+    return text === "" ? entry : { ...entry, text };
+  } catch (error) {
+    if (error instanceof SkipError) return entry;
+    throw error;
+  }
 }
 
 function hasStoredFirstEntry(
@@ -67,33 +95,25 @@ function hasStoredFirstEntry(
  * stores whole, and the library has no such trigger or another first entry.
  */
 export function inlineNesting(
-  preview: ImportPreview,
+  scope: NestingScope,
   trigger: ImportedTrigger,
   writtenTriggers: ReadonlySet<ImportedTrigger>,
 ): ImportedTrigger {
-  const needsInlining = (text: string): boolean =>
-    // The substring test spares parsing most of a large file.
-    text.includes("{trigger:") &&
-    parseTemplate(text).some((segment) => {
+  const needsInlining = (entry: ImportedEntry): boolean =>
+    entry.kind === "text" &&
+    hasReference(entry) &&
+    parseTemplate(entry.text).some((segment) => {
       const nested =
-        segment.type === "trigger" &&
-        findFileTrigger(preview, segment.reference);
+        segment.type === "trigger" && findFileTrigger(scope, segment.reference);
       return (
         nested &&
         !writtenTriggers.has(nested) &&
-        !hasStoredFirstEntry(preview.state, nested)
+        !hasStoredFirstEntry(scope.state, nested)
       );
     });
 
-  const entries = trigger.entries.map((entry) => {
-    if (entry.kind !== "text" || !needsInlining(entry.text)) return entry;
-    try {
-      const text = buildTemplate(flattenEntry(preview, trigger, entry));
-      return text === "" ? entry : { ...entry, text };
-    } catch (error) {
-      if (error instanceof SkipError) return entry;
-      throw error;
-    }
-  });
+  const entries = trigger.entries.map((entry) =>
+    needsInlining(entry) ? inlineEntry(scope, trigger, entry) : entry,
+  );
   return { ...trigger, entries };
 }

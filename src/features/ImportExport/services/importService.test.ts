@@ -73,6 +73,14 @@ it.each([
   },
 );
 
+it("finds no conflict with a trigger that was imported with its nesting inlined", async () => {
+  const csv = '"a","Hi %snippet:b%"\n"b","Ana"';
+  await addTriggers(services, [buildTrigger("::b", ["Bob"])]);
+  await importContent(services, csv, "append");
+
+  expect(previewContent(csv, services).conflicts).toEqual([]);
+});
+
 it("renames a variable whose name has another value in the library", async () => {
   await services.variables.saveVariable({ id: "1", name: "Team", value: "HR" });
   await importContent(services, YAML);
