@@ -74,5 +74,6 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     columnGap: SPACING.md,
     paddingVertical: SPACING.sm,
+    paddingRight: SPACING.md,
   },
 }));
