@@ -145,15 +145,37 @@ test("the helper copies a keyword that expanded in it", async ({ page }) => {
     .toBe("Best regards");
 });
 
+async function openTryIt(page, triggers) {
+  await openApp(page, { premium: true });
+  await addTriggers(page, triggers);
+  await getButton(getApp(page), "Try it").click();
+  return getField(getApp(page), "Message");
+}
+
 test("typing continues at the cursor token on the Try it screen", async ({
   page,
 }) => {
-  await openApp(page);
-  await addTriggers(page, [["::b", ["<b>{cursor}</b>"]]]);
-  await getButton(getApp(page), "Try it").click();
-  const message = getField(getApp(page), "Message");
+  const message = await openTryIt(page, [["::b", ["<b>{cursor}</b>"]]]);
   await message.pressSequentially("::b");
   await expect(message).toHaveValue("<b></b>");
   await page.keyboard.type("bold");
   await expect(message).toHaveValue("<b>bold</b>");
+});
+
+test("typing without a pause loses nothing on the Try it screen", async ({
+  page,
+}) => {
+  const message = await openTryIt(page, [["::sig"]]);
+  await message.pressSequentially("a ::sig, ::sig!");
+  await expect(message).toHaveValue("a Best regards, Best regards!");
+});
+
+test("typing replaces a prompt's default on the Try it screen", async ({
+  page,
+}) => {
+  const message = await openTryIt(page, [["::hi", ["Hi [input:Name=there]"]]]);
+  await message.pressSequentially("::hi");
+  await expect(getField(page, "Name")).toBeFocused();
+  await page.keyboard.type("Ana\n", { delay: 50 });
+  await expect(message).toHaveValue("Hi Ana");
 });

@@ -67,6 +67,7 @@ export function PromptsForm({
               ref={(input) => void inputs.current.set(index, input)}
               label={label}
               defaultValue={values[index]}
+              selectTextOnFocus
               autoFocus={index === textFieldIndexes[0]}
               enterKeyHint={nextIndex === undefined ? "done" : "next"}
               submitBehavior="submit"
