@@ -1,8 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useCloseScreen } from "@/common/navigation/useCloseScreen";
 import { SPACING } from "@/common/theme/metrics";
 
 import { AppText } from "./AppText";
@@ -21,11 +21,7 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  // `goBack` closes the top screen, which after a double tap is another one.
-  const closeScreen = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  const closeScreen = useCloseScreen();
   return (
     <Screen>
       <View style={styles.header}>

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +9,7 @@ import { FeatureItem } from "@/common/components/FeatureItem";
 import { Notice } from "@/common/components/Notice";
 import { ScrollContent } from "@/common/components/ScrollContent";
 import { StackScreen } from "@/common/components/StackScreen";
+import { useCloseScreen } from "@/common/navigation/useCloseScreen";
 import { useServices } from "@/common/services/useServices";
 import { SPACING } from "@/common/theme/metrics";
 
@@ -26,11 +26,11 @@ const DISCLOSURE_POINTS = [
 export function AccessibilityDisclosureScreen(): ReactNode {
   const { t } = useTranslation("permissions");
   const { platform, feedback } = useServices();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const status = usePermissionStatus("accessibility");
 
   const acceptDisclosure = (): void => {
-    navigation.goBack();
+    closeScreen();
     feedback.runAction(() =>
       platform.systemAccess.openSettings("accessibility"),
     );
@@ -64,7 +64,7 @@ export function AccessibilityDisclosureScreen(): ReactNode {
         <Button
           variant="tonal"
           label={t("disclosure.decline")}
-          onPress={() => navigation.goBack()}
+          onPress={closeScreen}
           style={styles.action}
         />
         <Button

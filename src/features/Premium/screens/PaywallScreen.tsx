@@ -20,6 +20,7 @@ import { Icon } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
 import { Screen } from "@/common/components/Screen";
 import type { ScreenProps } from "@/common/navigation/routes";
+import { useCloseScreen } from "@/common/navigation/useCloseScreen";
 import { useServices } from "@/common/services/useServices";
 import { SPACING } from "@/common/theme/metrics";
 import { createStylesHook, useColors } from "@/common/theme/useTheme";
@@ -36,10 +37,7 @@ const BENEFITS = [
   { name: "noAds", icon: "advertisements-off" },
 ] as const;
 
-export function PaywallScreen({
-  navigation,
-  route,
-}: ScreenProps<"Paywall">): ReactNode {
+export function PaywallScreen({ route }: ScreenProps<"Paywall">): ReactNode {
   const { t } = useTranslation(["premium", "common"]);
   const { feedback } = useServices();
   const styles = useStyles();
@@ -49,12 +47,10 @@ export function PaywallScreen({
   const isPremium = useIsPremium();
   const [wasPremiumOnOpen] = useState(isPremium);
   const showsOwnedPlan = isPremium && wasPremiumOnOpen;
-  const closePaywall = (): void => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  const closePaywall = useCloseScreen();
 
   // Follows the entitlement, so that a pending purchase also closes the screen.
-  // `goBack` closes the top screen, so it waits until this one has the focus.
+  // Only the top screen can close, so it waits until this one has the focus.
   const finishPurchase = useEffectEvent(() => {
     feedback.showMessage(t("unlocked"));
     closePaywall();
