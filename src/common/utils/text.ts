@@ -9,6 +9,8 @@ export function countCharacters(text: string): number {
  * The length can change, so never index the original text by the result.
  */
 export function normalizeKeyword(text: string): string {
+  // This runs on every keystroke, and ASCII needs only the change of case.
+  if (!/[^ -~]/.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKC")
     .replace(/[İı]/g, "i")
