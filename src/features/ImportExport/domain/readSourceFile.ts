@@ -50,7 +50,7 @@ function readContent(
   const rawText = decodeText(bytes);
   // A carriage return in an unmodified export belongs to an entry.
   if (isUnmodifiedExport(rawText))
-    return readLonghandExport(parseCsvTable(rawText));
+    return readLonghandExport(parseCsvTable(rawText, ","));
 
   const text = normalizeLineEndings(rawText);
   if (isGboardText(text)) return readGboard(text);

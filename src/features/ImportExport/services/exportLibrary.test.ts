@@ -73,6 +73,15 @@ it("keeps tokens live after a spreadsheet has saved the file again", async () =>
   expect(summarizeImport(savedAgain)).toEqual({ "::a": ["{date}\n=1"] });
 });
 
+it("imports back an entry that holds a table with another delimiter", async () => {
+  const text = `${"p\tq\n".repeat(20)}"`;
+  const csv = await exportTriggers([
+    buildTrigger("::a", [{ kind: "text", text, label: ';keyword;text\n"' }]),
+    buildTrigger("::b", [{ kind: "text", text: '"', label: '"' }]),
+  ]);
+  expect(summarizeImport(csv)).toEqual({ "::a": [text], "::b": ['"'] });
+});
+
 it("moves keywords and references to the prefix of the importing library", async () => {
   const csv = await exportTriggers([
     buildTrigger("::-a", ["{trigger:::-b}"]),

@@ -76,10 +76,14 @@ function removeDelimiterSpaces(text: string, delimiter: string): string {
 }
 
 /** The rows of `text` that have content. Line endings must be `\n`. */
-export function parseCsvRows(text: string): string[][] {
+export function parseCsvRows(
+  text: string,
+  knownDelimiter?: string,
+): string[][] {
   const [separatorLine = "", declaredDelimiter] =
     SEPARATOR_LINE.exec(text) ?? [];
-  const delimiter = declaredDelimiter ?? detectDelimiter(text);
+  const delimiter =
+    knownDelimiter ?? declaredDelimiter ?? detectDelimiter(text);
   const body = removeDelimiterSpaces(
     text.slice(separatorLine.length),
     delimiter,

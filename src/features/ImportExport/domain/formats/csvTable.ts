@@ -60,8 +60,8 @@ function inferLayout(rows: readonly string[][]): TableLayout {
   };
 }
 
-export function parseCsvTable(text: string): CsvTable {
-  const allRows = parseCsvRows(text);
+export function parseCsvTable(text: string, delimiter?: string): CsvTable {
+  const allRows = parseCsvRows(text, delimiter);
   if (allRows.length === 0) throw new ImportError("empty");
 
   const leadingRows = allRows.slice(0, MAX_HEADER_INDEX);
