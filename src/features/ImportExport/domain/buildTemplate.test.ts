@@ -38,13 +38,13 @@ it.each([
   expect(() => buildTemplate(segments)).toThrow(SkipError);
 });
 
-it("keeps any text on both sides of a token", () => {
+it("keeps any text on both sides of a token", async () => {
   const text = fc
     .array(fc.constantFrom("\\", "{", "}", "{date}", "[input:a]", "a"), {
       minLength: 1,
     })
     .map((parts) => buildText(parts.join("")));
-  fc.assert(
+  await fc.assert(
     fc.property(text, text, (before, after) => {
       const segments = [before, CURSOR, after];
       expect(parseTemplate(buildTemplate(segments))).toEqual(segments);
