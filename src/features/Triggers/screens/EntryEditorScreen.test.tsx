@@ -195,6 +195,15 @@ describe("a file", () => {
     ]);
   });
 
+  it("cannot be confirmed while its replacement is loading", async () => {
+    const { platform } = await renderFileEntry("old.pdf", "application/pdf");
+    jest
+      .spyOn(platform.filePicker, "pickFile")
+      .mockReturnValue(new Promise(() => undefined));
+    await pressButton("Replace");
+    expect(screen.getByRole("button", { name: "Done" })).toBeDisabled();
+  });
+
   it("shows an error when the picker rejects", async () => {
     const { platform } = await renderNewEntry();
     jest

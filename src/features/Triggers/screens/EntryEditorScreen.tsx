@@ -63,6 +63,7 @@ export function EntryEditorScreen({
   );
 
   const [showsErrors, setShowsErrors] = useState(false);
+  const [isLoadingFile, setIsLoadingFile] = useState(false);
   const contentRef = useRef<TextFieldHandle>(null);
   const usesRef = useRef<TextFieldHandle>(null);
   const entry = buildFormEntry(form);
@@ -107,6 +108,8 @@ export function EntryEditorScreen({
             kind={form.kind}
             content={form[form.kind]}
             required={showsErrors}
+            isLoading={isLoadingFile}
+            onLoadingChange={setIsLoadingFile}
             onChange={(content) =>
               updateForm({ kind: content.kind, [content.kind]: content })
             }
@@ -118,7 +121,13 @@ export function EntryEditorScreen({
   return (
     <StackScreen
       title={t(isNew ? "entry.createTitle" : "entry.editTitle")}
-      actions={<Button label={t("common:done")} onPress={submitForm} />}
+      actions={
+        <Button
+          label={t("common:done")}
+          disabled={isLoadingFile}
+          onPress={submitForm}
+        />
+      }
     >
       <ScrollContent keyboardOffset={INSERT_BAR_CLEARANCE}>
         {!isNew && !draftEntry && (

@@ -26,6 +26,9 @@ interface FileFieldProps {
   content: FileContent | undefined;
   /** Shows an error while there is no `content`. */
   required: boolean;
+  /** True from opening the picker until the file is in storage. */
+  isLoading: boolean;
+  onLoadingChange: (isLoading: boolean) => void;
   onChange: (content: FileContent) => void;
 }
 
@@ -33,12 +36,13 @@ export function FileField({
   kind,
   content,
   required,
+  isLoading,
+  onLoadingChange,
   onChange,
 }: FileFieldProps): ReactNode {
   const { t } = useTranslation(["editor", "triggers"]);
   const styles = useStyles();
   const { platform, entryFiles, feedback } = useServices();
-  const [isLoading, setIsLoading] = useState(false);
   const [fileError, setFileError] = useState<FileError | null>(null);
   const errorMessage = fileError
     ? t(`triggers:fileErrors.${fileError}`)
@@ -46,7 +50,7 @@ export function FileField({
 
   const pickFile = (): void =>
     feedback.runAction(async () => {
-      setIsLoading(true);
+      onLoadingChange(true);
       setFileError(null);
       try {
         const file = await platform.filePicker.pickFile([MIME_TYPES[kind]]);
@@ -59,7 +63,7 @@ export function FileField({
         platform.crashReporter.reportError(error);
         setFileError("unreadable");
       } finally {
-        setIsLoading(false);
+        onLoadingChange(false);
       }
     });
 
