@@ -33,10 +33,9 @@ export function EntryEditorScreen({
   route,
 }: ScreenProps<"EntryEditor">): ReactNode {
   const { t } = useTranslation(["editor", "common"]);
-  const { triggerDraft, entryFiles, feedback } = useServices();
+  const { triggerDraft, entryFiles } = useServices();
   const [session] = useState(triggerDraft.getState().session);
   if (!session) throw new Error("EntryEditor requires triggerDraft.session");
-  const deleteEntry = useDeleteEntry(session);
   const draft = useStore(session.store, (state) => state.draft);
   const draftEntry = draft.entries.find(
     ({ id }) => id === route.params?.entryId,
@@ -53,6 +52,7 @@ export function EntryEditorScreen({
   const closeEditor = useDiscardGuard(
     !shallow({ ...form, kind: uneditedForm.kind }, uneditedForm),
   );
+  const deleteEntry = useDeleteEntry(session, closeEditor);
   const { image, pdf, file } = form;
   useEffect(
     () =>
@@ -164,11 +164,7 @@ export function EntryEditorScreen({
         {!isNew && (
           <DeleteButton
             label={t("entry.delete")}
-            onPress={() =>
-              feedback.runAction(async () => {
-                if (await deleteEntry(form.id)) closeEditor();
-              })
-            }
+            onPress={() => deleteEntry(form.id)}
           />
         )}
       </ScrollContent>

@@ -33,7 +33,7 @@ export function EntryList({
   onOpenEntry,
 }: EntryListProps): ReactNode {
   const { t } = useTranslation("editor");
-  const { feedback, platform } = useServices();
+  const { platform } = useServices();
   const deleteEntry = useDeleteEntry(session);
   const entries = useStore(session.store, ({ draft }) => draft.entries);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -101,7 +101,7 @@ export function EntryList({
           entryCount={entries.length}
           onEdit={() => onOpenEntry(menuEntryId)}
           onMove={(offset) => moveEntry(menuIndex, menuIndex + offset)}
-          onDelete={() => feedback.runAction(() => deleteEntry(menuEntryId))}
+          onDelete={() => deleteEntry(menuEntryId)}
           onClose={() => setMenuEntryId(null)}
         />
       )}
