@@ -147,7 +147,7 @@ export function EntryEditorScreen({
         <TextField
           enterKeyHint="next"
           label={t("entry.label")}
-          placeholder={t("entry.labelPlaceholder")}
+          hint={t("entry.labelHint")}
           value={form.label}
           onChangeText={(label) => updateForm({ label })}
           onSubmitEditing={() => contentRef.current?.focus()}
