@@ -1,3 +1,4 @@
+import { getButton, getField, saveTrigger } from "./support/editor";
 import { addTriggers, expect, openApp, test } from "./support/fixtures";
 
 const LONG_PRESS = { delay: 800 };
@@ -72,6 +73,26 @@ test("the menu moves a trigger without a drag", async ({ page }) => {
   await expect
     .poll(() => readKeywordsFromTop(page))
     .toEqual(["::c", "::a", "::b"]);
+});
+
+test("one of 400 triggers is found, duplicated and edited", async ({
+  page,
+}) => {
+  await openApp(page, { premium: true });
+  await addTriggers(page, [
+    ...Array.from({ length: 399 }, (_, index) => [`::a${index}`]),
+    ["::refund", ["Your refund is on its way"]],
+  ]);
+  await selectSort(page, "Manual");
+
+  await page.getByRole("searchbox").pressSequentially("refund");
+  await page.getByRole("button", { name: /^::refund/ }).click(LONG_PRESS);
+  await getButton(page, "Duplicate").click();
+  await getButton(page, "Edit").click();
+  await getField(page, "Keyword").fill("::late");
+  await saveTrigger(page);
+
+  await expect(getCards(page)).toHaveText([/::refund/, /::late/]);
 });
 
 test("a search finds a trigger that is not drawn yet", async ({ page }) => {
