@@ -60,31 +60,31 @@ export function NoteCard({
         </AppText>
       </View>
       <View style={styles.actions}>
-        <View style={styles.primaryAction}>
-          <Button
-            variant="text"
-            icon="lightning-bolt-outline"
-            label={t("convert")}
-            onPress={convertNote}
+        <Button
+          variant="text"
+          icon="lightning-bolt-outline"
+          label={t("convert")}
+          onPress={convertNote}
+        />
+        <View style={styles.iconActions}>
+          {isTruncated && (
+            <IconButton
+              icon={isExpanded ? "chevron-up" : "chevron-down"}
+              label={t(isExpanded ? "showLess" : "showMore")}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+          )}
+          <IconButton
+            icon="content-copy"
+            label={t("common:copy")}
+            onPress={copyNote}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label={t("common:delete")}
+            onPress={onDelete}
           />
         </View>
-        {isTruncated && (
-          <IconButton
-            icon={isExpanded ? "chevron-up" : "chevron-down"}
-            label={t(isExpanded ? "showLess" : "showMore")}
-            onPress={() => setIsExpanded(!isExpanded)}
-          />
-        )}
-        <IconButton
-          icon="content-copy"
-          label={t("common:copy")}
-          onPress={copyNote}
-        />
-        <IconButton
-          icon="trash-can-outline"
-          label={t("common:delete")}
-          onPress={onDelete}
-        />
       </View>
     </Card>
   );
@@ -92,6 +92,11 @@ export function NoteCard({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: 14 },
-  actions: { flexDirection: "row", alignItems: "center", paddingBottom: 2 },
-  primaryAction: { flex: 1, alignItems: "flex-start" },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    paddingBottom: 2,
+  },
+  iconActions: { flexDirection: "row", marginLeft: "auto" },
 });

@@ -89,5 +89,5 @@ function TextPreview({
 
 const styles = StyleSheet.create({
   textCard: { flexDirection: "row" },
-  text: { flex: 1, alignSelf: "center" },
+  text: { flex: 1, minWidth: 0, alignSelf: "center" },
 });

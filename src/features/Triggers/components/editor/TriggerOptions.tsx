@@ -1,6 +1,5 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/common/components/Badge";
 import { Card } from "@/common/components/Card";
@@ -37,13 +36,7 @@ export function TriggerOptions({
         icon="tag-outline"
         title={t("triggers:category.title")}
         value={category ? undefined : t("trigger.noCategory")}
-        badge={
-          category && (
-            <View style={styles.category}>
-              <Badge label={category.name} />
-            </View>
-          )
-        }
+        badge={category && <Badge label={category.name} />}
         trailing={<Icon name="chevron-down" size={22} />}
         onPress={() => setIsPickingCategory(true)}
       />
@@ -70,5 +63,3 @@ export function TriggerOptions({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ category: { maxWidth: "45%" } });
