@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/common/components/AppText";
 import { Button } from "@/common/components/Button";
@@ -10,9 +10,13 @@ import { SPACING } from "@/common/theme/metrics";
 
 import { splitRecoveryCode } from "../domain/recoveryCode";
 
+// Half a character. It grows with the font, or the groups would run together.
+const GROUP_PADDING = 6;
+
 export function RecoveryCodeCard({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
   const { platform, feedback } = useServices();
+  const { fontScale } = useWindowDimensions();
   const groups = splitRecoveryCode(code);
 
   const copyCode = (): void =>
@@ -31,7 +35,10 @@ export function RecoveryCodeCard({ code }: { code: string }): ReactNode {
             aria-label={Array.from(group).join(" ")}
             variant="keyword"
             color="primary"
-            style={styles.group}
+            style={[
+              styles.group,
+              { paddingHorizontal: GROUP_PADDING * fontScale },
+            ]}
           >
             {group}
           </AppText>
@@ -60,7 +67,6 @@ const styles = StyleSheet.create({
     minWidth: "24.5%",
     fontSize: 21,
     lineHeight: 36,
-    paddingHorizontal: SPACING.xs,
     textAlign: "center",
   },
 });

@@ -21,8 +21,9 @@ export function SaveCodeDialog({
 }: SaveCodeDialogProps): ReactNode {
   return (
     <ConfirmDialog {...dialogProps}>
-      <AppText color="secondaryText">{message}</AppText>
+      {/* First, so that a large font cannot push part of it out of view. */}
       <RecoveryCodeCard code={code} />
+      <AppText color="secondaryText">{message}</AppText>
     </ConfirmDialog>
   );
 }

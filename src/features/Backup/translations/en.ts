@@ -108,9 +108,9 @@ export const en = {
     searching: "Looking for backups…",
     switchTitle: "Switch to the other code?",
     switchMessage_one:
-      "This phone has 1 cloud backup under the code below. Save this code first, or you won't be able to reach that backup again.",
+      "This phone has 1 cloud backup under this code. Save the code first, or you won't be able to reach that backup again.",
     switchMessage_other:
-      "This phone has {{count}} cloud backups under the code below. Save this code first, or you won't be able to reach them again.",
+      "This phone has {{count}} cloud backups under this code. Save the code first, or you won't be able to reach them again.",
     switchConfirm: "Switch",
   },
   locked: {

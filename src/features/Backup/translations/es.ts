@@ -111,9 +111,9 @@ export const es: typeof en = {
     searching: "Buscando copias…",
     switchTitle: "¿Cambiar al otro código?",
     switchMessage_one:
-      "Este teléfono tiene 1 copia en la nube con el código de abajo. Guárdalo antes o no podrás volver a acceder a ella.",
+      "Este teléfono tiene 1 copia en la nube con este código. Guárdalo antes o no podrás volver a acceder a ella.",
     switchMessage_other:
-      "Este teléfono tiene {{count}} copias en la nube con el código de abajo. Guárdalo antes o no podrás volver a acceder a ellas.",
+      "Este teléfono tiene {{count}} copias en la nube con este código. Guárdalo antes o no podrás volver a acceder a ellas.",
     switchConfirm: "Cambiar",
   },
   locked: {
