@@ -9,6 +9,7 @@ import {
   openSampleLibrary,
   test,
 } from "./support/fixtures";
+import { enterPin, setPin, stayInBackground } from "./support/lock";
 
 const pressButton = (page, name) =>
   page
@@ -100,12 +101,16 @@ async function confirmRestore(page) {
   await expect(page.getByText("Backup restored")).toBeVisible();
 }
 
-async function restoreCloudBackup(page) {
+async function startCloudRestore(page) {
   await pressButton(page, /Cloud · /);
   await page
     .getByTestId("sheet")
     .getByRole("button", { name: "Restore" })
     .click();
+}
+
+async function restoreCloudBackup(page) {
+  await startCloudRestore(page);
   await confirmRestore(page);
 }
 
@@ -186,6 +191,23 @@ test("a backup file brings everything back after all storage is wiped", async ({
   await confirmRestore(page);
 
   await expectUserDataAfterRestart(page, expectedData);
+});
+
+test("a restore that waits for its confirmation survives the app lock", async ({
+  page,
+}) => {
+  const pin = "4829";
+  await openSampleLibrary(page);
+  await backUpToCloud(page);
+  await setPin(page, pin);
+  await startCloudRestore(page);
+
+  await stayInBackground(page, 61_000);
+  await expect(page.getByText("Enter your PIN")).toBeVisible();
+  await expect(page.getByText("Restore this backup?")).toBeHidden();
+  await enterPin(page, pin);
+
+  await confirmRestore(page);
 });
 
 test("the server stores no keyword, text or file name in the clear", async ({
