@@ -173,6 +173,19 @@ export default defineConfig(
     files: ["dev/index.ts", ...TEST_FILES],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
+  {
+    files: TEST_FILES,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "fc.assert returns a promise; await it.",
+        },
+      ],
+    },
+  },
   // Playwright's `use` fixture argument is not React's hook.
   { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
   {

@@ -52,7 +52,7 @@ describe("findMatch", () => {
     ]);
   });
 
-  it("agrees with a linear scan of the keywords", () => {
+  it("agrees with a linear scan of the keywords", async () => {
     const unit = fc.constantFrom("a", "b", ":", "::");
     const keywordArbitrary = fc
       .string({ unit, minLength: 1, maxLength: 3 })
@@ -72,7 +72,7 @@ describe("findMatch", () => {
       return [keyword, startIndex, isWaiting];
     };
 
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.uniqueArray(keywordArbitrary),
         fc.string({ unit }),

@@ -90,8 +90,8 @@ describe("computeDifference", () => {
       numRuns: 1000,
     });
 
-  it("turns the first text into the second", () => {
-    checkProperty((beforeText, text) => {
+  it("turns the first text into the second", async () => {
+    await checkProperty((beforeText, text) => {
       const { startIndex, removedText, insertedText } = computeDifference(
         beforeText,
         text,
@@ -105,8 +105,8 @@ describe("computeDifference", () => {
     });
   });
 
-  it("never splits a surrogate pair", () => {
-    checkProperty((beforeText, text) => {
+  it("never splits a surrogate pair", async () => {
+    await checkProperty((beforeText, text) => {
       const { removedText, insertedText } = computeDifference(beforeText, text);
 
       expect(`${removedText} ${insertedText}`).not.toMatch(/\p{Cs}/u);

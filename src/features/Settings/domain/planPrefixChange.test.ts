@@ -101,7 +101,7 @@ it("names a trigger whose reference could not be written", () => {
   });
 });
 
-it("keeps the target of every reference", () => {
+it("keeps the target of every reference", async () => {
   const generateText = (maxLength: number) =>
     fc.string({
       unit: fc.constantFrom(":", ";", "a", "A"),
@@ -133,5 +133,5 @@ it("keeps the target of every reference", () => {
       );
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
 });

@@ -70,7 +70,7 @@ it("leaves escaped tokens out of a replacement", () => {
   expect(replaced).toBe("{trigger:b} \\{trigger:a}");
 });
 
-it("parses any escaped text back to itself", () => {
+it("parses any escaped text back to itself", async () => {
   const fragment = fc.constantFrom(
     "\\",
     "{",
@@ -87,7 +87,7 @@ it("parses any escaped text back to itself", () => {
     "{var:x}",
     "{cursor}",
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit: fragment, minLength: 1 }), (text) => {
       expect(parseTemplate(escapeTemplate(text))).toEqual([
         { type: "text", text },

@@ -5,7 +5,13 @@ import { buildPrompt, type PromptForm, validatePromptForm } from "./promptForm";
 import { formatToken } from "./writeTemplate";
 
 function buildForm(fields: Partial<PromptForm>): PromptForm {
-  return { mode: "text", label: "Name", defaultValue: "", choices: "", ...fields };
+  return {
+    mode: "text",
+    label: "Name",
+    defaultValue: "",
+    choices: "",
+    ...fields,
+  };
 }
 
 it.each([
@@ -22,7 +28,7 @@ it("drops blank lines from the choices", () => {
   expect(buildPrompt(form).values).toEqual(["S", "M"]);
 });
 
-it("builds a token that parses back from every valid form", () => {
+it("builds a token that parses back from every valid form", async () => {
   const text = fc.string({ unit: fc.constantFrom(..."abc {}[]=|\n\\") });
   const forms = fc.record({
     mode: fc.constantFrom("text", "choices"),
@@ -30,7 +36,7 @@ it("builds a token that parses back from every valid form", () => {
     defaultValue: text,
     choices: text,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(forms, (form) => {
       fc.pre(Object.keys(validatePromptForm(form)).length === 0);
       const prompt = buildPrompt(form);

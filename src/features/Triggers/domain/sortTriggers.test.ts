@@ -29,7 +29,7 @@ it("returns the same array while the triggers are unchanged", () => {
   expect(selectTriggers(STATE)).toBe(selectTriggers({ ...STATE }));
 });
 
-it("matches a full sort after any sequence of writes", () => {
+it("matches a full sort after any sequence of writes", async () => {
   const writeArbitrary = fc.uniqueArray(
     fc.record({
       id: fc.constantFrom("a", "á", "b", "c", "d", "e"),
@@ -38,7 +38,7 @@ it("matches a full sort after any sequence of writes", () => {
     }),
     { selector: ({ id }) => id },
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(writeArbitrary), (writes) => {
       const selectTriggers = createSortedTriggersSelector("mostUsed");
       let state = EMPTY_LIBRARY;
