@@ -1,6 +1,6 @@
 import { Root } from "@/app/Root";
 import type { Runtime } from "@/app/runtime";
-import { act, render } from "@testing-library/react-native";
+import { render } from "@testing-library/react-native";
 import {
   configureReanimatedLogger,
   ReanimatedLogLevel,
@@ -8,9 +8,7 @@ import {
 import { createStore } from "zustand/vanilla";
 
 import type { TestServices } from "./createTestServices";
-
-// The tab view and virtualized lists set state from timers of up to 50 ms.
-const MOUNT_TIMERS_DURATION_MS = 60;
+import { waitForTabTransition } from "./waitForTabTransition";
 
 // react-native-sortables passes dependency arrays, and its scroll ref has no
 // native tag in the test renderer. Reanimated warns about both.
@@ -26,8 +24,5 @@ export async function renderApp(services: TestServices): Promise<void> {
       runtime={{ shell: services, store, startServices: async () => undefined }}
     />,
   );
-  await act(
-    () =>
-      new Promise((resolve) => setTimeout(resolve, MOUNT_TIMERS_DURATION_MS)),
-  );
+  await waitForTabTransition();
 }

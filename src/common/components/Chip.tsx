@@ -57,6 +57,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: TOUCH_TARGET_SIZE,
     minWidth: TOUCH_TARGET_SIZE,
     maxWidth: 280,
+    paddingVertical: SPACING.xs,
     justifyContent: "center",
   },
   pressed: { opacity: 0.6 },

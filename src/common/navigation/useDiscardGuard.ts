@@ -3,6 +3,8 @@ import { useRef } from "react";
 
 import { useServices } from "@/common/services/useServices";
 
+import { useCloseScreen } from "./useCloseScreen";
+
 /**
  * Asks before the screen is left while `hasUnsavedChanges`. Returns a function
  * that goes back without asking, for use after a save or a delete.
@@ -10,6 +12,7 @@ import { useServices } from "@/common/services/useServices";
 export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
   const { feedback } = useServices();
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const isGuardDisabled = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
@@ -22,7 +25,6 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
 
   return () => {
     isGuardDisabled.current = true;
-    // A second press must not also pop the screen below.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   };
 }
