@@ -5,13 +5,13 @@ import Sortable, { type SortableGridProps } from "react-native-sortables";
 import { useStore } from "zustand";
 
 import { Button } from "@/common/components/Button";
-import { Icon } from "@/common/components/Icon";
 import { useServices } from "@/common/services/useServices";
-import { SPACING, TOUCH_TARGET_SIZE } from "@/common/theme/metrics";
+import { SPACING } from "@/common/theme/metrics";
 
 import type { Entry } from "../../domain/models";
 import type { DraftSession } from "../../services/triggerDraftStore";
 import { useDeleteEntry } from "../../services/useDeleteEntry";
+import { DragHandle } from "../DragHandle";
 import { EntryMenu } from "./EntryMenu";
 import { EntryRow } from "./EntryRow";
 
@@ -52,11 +52,7 @@ export function EntryList({
 
   const leading =
     entries.length > 1 ? (
-      <Sortable.Handle>
-        <View testID="entry-drag-handle" style={styles.handle}>
-          <Icon name="drag-vertical" />
-        </View>
-      </Sortable.Handle>
+      <DragHandle testID="entry-drag-handle" />
     ) : (
       <View style={styles.indent} />
     );
@@ -110,11 +106,5 @@ export function EntryList({
 }
 
 const styles = StyleSheet.create({
-  handle: {
-    width: TOUCH_TARGET_SIZE,
-    height: 64,
-    alignItems: "center",
-    justifyContent: "center",
-  },
   indent: { width: SPACING.lg },
 });

@@ -1,15 +1,13 @@
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Sortable from "react-native-sortables";
+import { View } from "react-native";
 
-import { Icon } from "@/common/components/Icon";
 import { IconButton } from "@/common/components/IconButton";
-import { TOUCH_TARGET_SIZE } from "@/common/theme/metrics";
 
 import type { Trigger } from "../../domain/models";
 import { useLibrary } from "../../services/useLibrary";
 import { useTriggerActions } from "../../services/useTriggerActions";
+import { DragHandle } from "../DragHandle";
 import { TriggerCard } from "./TriggerCard";
 
 interface TriggerListItemProps {
@@ -52,41 +50,27 @@ export const TriggerListItem = memo(function TriggerListItem({
             label={t(favorite ? "removeFavorite" : "addFavorite", { keyword })}
             onPress={() => updateTriggers([id], { favorite: !favorite })}
           />
-          {draggable && <DragHandle trigger={trigger} />}
+          {draggable && <TriggerDragHandle trigger={trigger} />}
         </View>
       }
     />
   );
 });
 
-function DragHandle({ trigger }: { trigger: Trigger }): ReactNode {
+function TriggerDragHandle({ trigger }: { trigger: Trigger }): ReactNode {
   const { t } = useTranslation("triggerList");
   const { moveTrigger } = useTriggerActions();
   return (
-    <Sortable.Handle>
-      <View
-        accessible
-        aria-label={t("dragHandle", { keyword: trigger.keyword })}
-        accessibilityActions={[
-          { name: "moveUp", label: t("move.up") },
-          { name: "moveDown", label: t("move.down") },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveTrigger(trigger.id, nativeEvent.actionName === "moveUp" ? -1 : 1)
-        }
-        style={styles.handle}
-      >
-        <Icon name="drag-vertical" />
-      </View>
-    </Sortable.Handle>
+    <DragHandle
+      accessible
+      aria-label={t("dragHandle", { keyword: trigger.keyword })}
+      accessibilityActions={[
+        { name: "moveUp", label: t("move.up") },
+        { name: "moveDown", label: t("move.down") },
+      ]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        moveTrigger(trigger.id, nativeEvent.actionName === "moveUp" ? -1 : 1)
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  handle: {
-    width: TOUCH_TARGET_SIZE,
-    height: TOUCH_TARGET_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-  },
-});
