@@ -106,11 +106,11 @@ export const en = {
     noBackups: "No backups match this code. Check it for typos.",
     accepted: "Backups found. Choose one to restore.",
     searching: "Looking for backups…",
-    switchTitle: "Switch to the other code?",
+    switchTitle: "Save your current code first",
     switchMessage_one:
-      "This phone has 1 cloud backup under this code. Save the code first, or you won't be able to reach that backup again.",
+      "This phone has 1 cloud backup under this code. After you switch to the code you entered, you need this one to reach it.",
     switchMessage_other:
-      "This phone has {{count}} cloud backups under this code. Save the code first, or you won't be able to reach them again.",
+      "This phone has {{count}} cloud backups under this code. After you switch to the code you entered, you need this one to reach them.",
     switchConfirm: "Switch",
   },
   locked: {

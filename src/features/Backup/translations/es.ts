@@ -109,11 +109,11 @@ export const es: typeof en = {
     noBackups: "No hay copias con este código. Revisa si hay algún error.",
     accepted: "Copias encontradas. Elige una para restaurarla.",
     searching: "Buscando copias…",
-    switchTitle: "¿Cambiar al otro código?",
+    switchTitle: "Guarda antes tu código actual",
     switchMessage_one:
-      "Este teléfono tiene 1 copia en la nube con este código. Guárdalo antes o no podrás volver a acceder a ella.",
+      "Este teléfono tiene 1 copia en la nube con este código. Cuando cambies al código que has escrito, necesitarás este para acceder a ella.",
     switchMessage_other:
-      "Este teléfono tiene {{count}} copias en la nube con este código. Guárdalo antes o no podrás volver a acceder a ellas.",
+      "Este teléfono tiene {{count}} copias en la nube con este código. Cuando cambies al código que has escrito, necesitarás este para acceder a ellas.",
     switchConfirm: "Cambiar",
   },
   locked: {
