@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { FlatList, View } from "react-native";
 
 import type { Trigger } from "../../domain/models";
@@ -20,14 +20,11 @@ export function VirtualizedTriggerList({
   emptyState,
   renderTrigger,
 }: VirtualizedTriggerListProps): ReactNode {
-  const listRef = useRef<FlatList<Trigger>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
-
   return (
     <FlatList
-      ref={listRef}
+      // A new list draws one screenful first; an updated one, its whole window.
+      key={scrollResetKey}
+      initialNumToRender={8}
       data={triggers}
       renderItem={({ item }) => (
         <View style={listStyles.item}>{renderTrigger(item)}</View>
