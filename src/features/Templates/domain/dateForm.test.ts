@@ -7,7 +7,12 @@ it.each([
   ["", "14", "{date+14d}"],
   ["yyyy", " -3 ", "{date-3d:yyyy}"],
 ])("builds pattern %j and amount %j as %s", (pattern, amount, expected) => {
-  const segment = buildDateSegment({ type: "date", pattern, amount, unit: "d" });
+  const segment = buildDateSegment({
+    type: "date",
+    pattern,
+    amount,
+    unit: "d",
+  });
   expect(segment && formatToken(segment)).toBe(expected);
 });
 

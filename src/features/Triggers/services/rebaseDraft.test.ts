@@ -24,7 +24,9 @@ it("takes the stored remainingUses when the user changed another field", () => {
 });
 
 it("keeps the remainingUses that the user set", () => {
-  expect(rebase({ remainingUses: 9 }, { remainingUses: 4 }).remainingUses).toBe(9);
+  expect(rebase({ remainingUses: 9 }, { remainingUses: 4 }).remainingUses).toBe(
+    9,
+  );
 });
 
 it("lowers the remainingUses of an entry whose text was edited", () => {

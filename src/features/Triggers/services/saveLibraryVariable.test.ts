@@ -1,4 +1,7 @@
-import { addTriggers, buildTrigger } from "../../../../dev/testing/buildTrigger";
+import {
+  addTriggers,
+  buildTrigger,
+} from "../../../../dev/testing/buildTrigger";
 import { createTestServices } from "../../../../dev/testing/createTestServices";
 import { saveLibraryVariable } from "./saveLibraryVariable";
 
@@ -8,7 +11,9 @@ async function createServicesWithVariables() {
   const services = await createTestServices();
   await services.variables.saveVariable(TEAM);
   await services.variables.saveVariable({ id: "2", name: "city", value: "" });
-  await addTriggers(services, [buildTrigger("::a", ["{var:TEAM} \\{var:team}"])]);
+  await addTriggers(services, [
+    buildTrigger("::a", ["{var:TEAM} \\{var:team}"]),
+  ]);
   return services;
 }
 
