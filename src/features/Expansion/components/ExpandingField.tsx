@@ -113,7 +113,7 @@ export function ExpandingField({
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1, gap: SPACING.xs },
+  container: { flexShrink: 1, gap: SPACING.md },
   row: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.xs },
   field: { flex: 1 },
   input: { minHeight: 54, maxHeight: 140 },
